@@ -1,0 +1,4 @@
+/** Returns "1 reminder" or "3 reminders". Hermes has no Intl.PluralRules. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
