@@ -1,0 +1,2 @@
+export type * from './taskServerClient';
+export * from './taskServerError';
