@@ -1,0 +1,73 @@
+import initSqlJs from 'sql.js';
+import {createFakeArchiver} from '../dev/fakes/fakeArchiver';
+import {createFakeClock} from '../dev/fakes/fakeClock';
+import {createFakePicker, createFakeSaveDialog} from '../dev/fakes/fakeFileDialogs';
+import {createFakeFileStore} from '../dev/fakes/fakeFileStore';
+import {FakeDatePicker, FakeMediaPlayer} from '../dev/fakes/fakeNativeViews';
+import {createFakeNotificationScheduler} from '../dev/fakes/fakeNotificationScheduler';
+import {createFakeSqlDriver} from '../dev/fakes/fakeSqlDriver';
+import {createFakeCredentialStore, createFakeKeyValueStore} from '../dev/fakes/fakeStorage';
+import {
+  createFakeBackgroundTasks,
+  createFakeHaptics,
+  createFakeNetworkMonitor,
+  createFakeRegionalSettingsProvider,
+  createFakeSystemAppearance,
+} from '../dev/fakes/fakeSystem';
+import type {AppPlatform, RegionalSettings} from '../src/shared/platform';
+
+export interface TestPlatformOptions extends Partial<RegionalSettings> {
+  timestamp?: number;
+}
+
+export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
+
+/** Monday 11 January 2027, 09:00 in London. */
+const DEFAULT_TIMESTAMP = Date.parse('2027-01-11T09:00:00Z');
+
+/** Returns a freshly installed device's platform, with each fake's controls. */
+export async function createTestPlatform({
+  timestamp = DEFAULT_TIMESTAMP,
+  timeZone = 'Europe/London',
+  languageTag = 'en-GB',
+  uses24HourClock = true,
+  firstWeekday = 1,
+}: TestPlatformOptions = {}) {
+  const {Database} = await initSqlJs();
+  const clock = createFakeClock(timestamp);
+  const fileStore = createFakeFileStore();
+  const platform = {
+    archiver: createFakeArchiver(fileStore),
+    backgroundTasks: createFakeBackgroundTasks(),
+    clock,
+    credentialStore: createFakeCredentialStore(),
+    filePicker: createFakePicker(fileStore),
+    fileStore,
+    haptics: createFakeHaptics(),
+    keyValueStore: createFakeKeyValueStore(),
+    networkMonitor: createFakeNetworkMonitor(),
+    notificationScheduler: createFakeNotificationScheduler(clock.operatingSystemClock),
+    photoPicker: createFakePicker(fileStore),
+    regionalSettingsProvider: createFakeRegionalSettingsProvider({
+      timeZone,
+      languageTag,
+      uses24HourClock,
+      firstWeekday,
+    }),
+    saveDialog: createFakeSaveDialog(fileStore),
+    sqlDriver: createFakeSqlDriver(new Database()),
+    systemAppearance: createFakeSystemAppearance(),
+    DatePicker: FakeDatePicker,
+    MediaPlayer: FakeMediaPlayer,
+  } satisfies AppPlatform;
+
+  /** Ends the app's process. Committed rows, files, settings and scheduled notifications remain. */
+  function killProcess() {
+    platform.sqlDriver.kill();
+    platform.clock.cancelAppTimers();
+    platform.networkMonitor.removeListeners();
+    platform.notificationScheduler.removeEventHandler();
+  }
+
+  return {...platform, killProcess};
+}
