@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android draws only the alpha channel of a notification icon. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="16"
+    android:viewportHeight="16">
+    <path
+        android:fillColor="#FFFFFFFF"
+        android:pathData="M7,0h2v2h2v1h1v1h1v6h1v1h1v2h-14v-2h1v-1h1v-6h1v-1h1v-1h2zM2,1h1v1h-1zM13,1h1v1h-1zM1,2h1v1h-1zM14,2h1v1h-1zM0,3h1v2h-1zM15,3h1v2h-1zM5,5v1h1v-1zM6,6v1h1v-1zM7,7v1h-1v1h-1v1h1v-1h1v-1h1v-1zM8,9v1h3v-1zM6,14h4v1h-1v1h-2v-1h-1z" />
+</vector>
