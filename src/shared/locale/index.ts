@@ -4,6 +4,7 @@ import {attachments} from './en/attachments';
 import {backup} from './en/backup';
 import {calendar} from './en/calendar';
 import {common} from './en/common';
+import {dates} from './en/dates';
 import {detail} from './en/detail';
 import {editor} from './en/editor';
 import {history} from './en/history';
@@ -22,6 +23,7 @@ export const strings = {
   backup,
   calendar,
   common,
+  dates,
   detail,
   editor,
   history,

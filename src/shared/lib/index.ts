@@ -1,0 +1,5 @@
+export {v4 as createUuid} from 'uuid';
+export * from './coalescedTask';
+export * from './logError';
+export * from './searchText';
+export * from './splitIntoChunks';

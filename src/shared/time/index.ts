@@ -1,0 +1,4 @@
+export * from './dateFormatter';
+export * from './formatDuration';
+export * from './localDate';
+export * from './timeZone';
