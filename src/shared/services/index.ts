@@ -1,0 +1,3 @@
+export * from './appServices';
+export * from './displayTime';
+export * from './servicesContext';
