@@ -1,0 +1,44 @@
+import {insertRows, type SqlExecutor} from '../../../shared/db';
+import type {SqlValue} from '../../../shared/platform';
+import type {Attachment} from '../model/attachment';
+
+/** `clauses` is the SQL after `FROM attachments`. */
+export function selectAttachments(
+  executor: SqlExecutor,
+  clauses: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Attachment[]> {
+  return executor.query<Attachment>(
+    `SELECT id, reminder_id AS reminderId, kind, local_uri AS localUri, file_name AS fileName,
+            mime_type AS mimeType, size_bytes AS sizeBytes, created_at AS createdAt
+     FROM attachments ${clauses}`,
+    parameters,
+  );
+}
+
+export function listAttachments(executor: SqlExecutor, reminderId: string): Promise<Attachment[]> {
+  return selectAttachments(executor, 'WHERE reminder_id = ? ORDER BY rowid', [reminderId]);
+}
+
+export function insertAttachments(executor: SqlExecutor, attachments: readonly Attachment[]) {
+  const rows = attachments.map(attachment => ({
+    id: attachment.id,
+    reminder_id: attachment.reminderId,
+    kind: attachment.kind,
+    local_uri: attachment.localUri,
+    file_name: attachment.fileName,
+    mime_type: attachment.mimeType,
+    size_bytes: attachment.sizeBytes,
+    created_at: attachment.createdAt,
+  }));
+  return insertRows(executor, 'attachments', rows);
+}
+
+export async function deleteAttachmentRows(
+  executor: SqlExecutor,
+  attachments: readonly Pick<Attachment, 'id'>[],
+): Promise<void> {
+  for (const {id} of attachments) {
+    await executor.execute('DELETE FROM attachments WHERE id = ?', [id]);
+  }
+}

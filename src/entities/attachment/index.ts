@@ -1,0 +1,3 @@
+export * from './api/attachmentFiles';
+export * from './api/attachmentRepository';
+export * from './model/attachment';

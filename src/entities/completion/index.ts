@@ -1,0 +1,2 @@
+export * from './api/completionRepository';
+export * from './model/completion';

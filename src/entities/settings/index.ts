@@ -1,0 +1,3 @@
+export * from './api/settingsStorage';
+export * from './model/settings';
+export * from './model/useSettings';
