@@ -1,0 +1,2 @@
+export * from './model/completeReminder';
+export * from './model/reopenReminder';

@@ -1,0 +1,2 @@
+export * from './model/deleteReminder';
+export * from './model/finishDeletions';

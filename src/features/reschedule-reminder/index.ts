@@ -1,0 +1,2 @@
+export * from './model/applyTimeZone';
+export * from './model/rescheduleReminder';
