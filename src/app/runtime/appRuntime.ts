@@ -1,0 +1,30 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {AppPlatform} from '../../shared/platform';
+import {startAppSession, type AppSession} from './appSession';
+
+/** One per process. The screens and the background handlers share it. */
+export interface AppRuntime {
+  platform: AppPlatform;
+  /** Holds a tapped notification's reminder until navigation is ready to open it. */
+  navigationRequestStore: StoreApi<{reminderId: string | null}>;
+  /** Starts the session on the first call. After a failure, the next call tries again. */
+  getSession(): Promise<AppSession>;
+}
+
+export function createAppRuntime(platform: AppPlatform): AppRuntime {
+  let sessionPromise: Promise<AppSession> | null = null;
+
+  function getSession(): Promise<AppSession> {
+    sessionPromise ??= startAppSession(platform).catch(error => {
+      sessionPromise = null;
+      throw error;
+    });
+    return sessionPromise;
+  }
+
+  const navigationRequestStore = createStore<{reminderId: string | null}>(() => ({
+    reminderId: null,
+  }));
+
+  return {platform, navigationRequestStore, getSession};
+}

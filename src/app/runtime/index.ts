@@ -1,0 +1,2 @@
+export * from './appRuntime';
+export type {AppSession} from './appSession';
