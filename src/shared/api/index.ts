@@ -1,2 +1,10 @@
+export {createAxiosTransport} from './httpTransport';
+export type {HttpRequest, HttpResponse, HttpTransport} from './httpTransport';
+export {parseServerAddress} from './serverAddress';
+export * from './signInError';
 export type * from './taskServerClient';
 export * from './taskServerError';
+export {createVikunjaClient} from './vikunja/createVikunjaClient';
+export {discoverServer} from './vikunja/discoverServer';
+export type {ServerCredentials} from './vikunja/session';
+export {signInToServer, type ServerAccount, type ServerLogin} from './vikunja/signIn';

@@ -31,8 +31,7 @@ export interface TaskServerFailureDetails {
   serverMessage?: string;
   serverTimestamp?: number;
   retryAfterMs?: number;
-  /** The URL that a redirect led to. */
-  redirectUrl?: string;
+  isRedirect?: boolean;
 }
 
 /** Holds no request data, so that logging it cannot leak a token or a password. */
