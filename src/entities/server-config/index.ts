@@ -1,0 +1,2 @@
+export type {ServerConfig} from './model/serverConfig';
+export {createServerConnection, type ServerConnection} from './model/serverConnection';

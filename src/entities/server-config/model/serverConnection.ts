@@ -1,0 +1,115 @@
+import {Mutex} from 'async-mutex';
+import {
+  createVikunjaClient,
+  TaskServerError,
+  type HttpTransport,
+  type ServerAccount,
+  type TaskServerClient,
+} from '../../../shared/api';
+import type {Clock} from '../../../shared/platform';
+import {createConnectionStorage, type ConnectionStores} from './connectionStorage';
+import type {ServerConfig} from './serverConfig';
+
+type ServerConfigChanges = Partial<Omit<ServerConfig, 'baseUrl' | 'authKind' | 'username'>>;
+
+/** The stored connection. A process has one, so that all requests share one session. */
+export interface ServerConnection {
+  /** Returns null when no server is connected. */
+  getConfig(): Promise<ServerConfig | null>;
+  /** Has no effect when no server is connected. */
+  updateConfig(changes: ServerConfigChanges): Promise<void>;
+  /**
+   * Returns null when no server is connected. After `connect` or `disconnect`, an earlier client
+   * sends nothing more and rejects as `offline`.
+   */
+  getClient(): Promise<TaskServerClient | null>;
+  connect(account: ServerAccount, defaultProjectId: number): Promise<void>;
+  /** Clears the config and the credentials. Sends no request. */
+  disconnect(): Promise<void>;
+  /** Calls `listener` after each change of the config. Returns a function that unsubscribes. */
+  subscribe(listener: (config: ServerConfig | null) => void): () => void;
+}
+
+interface ServerConnectionDependencies extends ConnectionStores {
+  clock: Pick<Clock, 'getTimestamp'>;
+  transport: HttpTransport;
+}
+
+export function createServerConnection({
+  clock,
+  transport,
+  ...stores
+}: ServerConnectionDependencies): ServerConnection {
+  const storage = createConnectionStorage(stores);
+  const mutex = new Mutex();
+  const listeners = new Set<(config: ServerConfig | null) => void>();
+  let currentClient: TaskServerClient | null = null;
+
+  async function saveConfig(config: ServerConfig | null): Promise<void> {
+    await (config ? storage.writeConfig(config) : storage.deleteConfig());
+    listeners.forEach(listener => listener(config));
+  }
+
+  async function applyConfigChanges(changes: ServerConfigChanges): Promise<void> {
+    const config = await storage.readConfig();
+    if (config) await saveConfig({...config, ...changes});
+  }
+
+  async function loadClient(): Promise<TaskServerClient | null> {
+    const config = await storage.readConfig();
+    if (!config) return null;
+
+    const runWhileCurrent = (write: () => Promise<void>) =>
+      mutex.runExclusive(() => (client === currentClient ? write() : undefined));
+    const client: TaskServerClient = createVikunjaClient({
+      ...config,
+      clock,
+      credentials: await storage.readCredentials(config.baseUrl),
+      transport: request =>
+        client === currentClient
+          ? transport(request)
+          : Promise.reject(new TaskServerError('offline')),
+      saveCredentials: credentials =>
+        runWhileCurrent(() => storage.writeCredentials(config.baseUrl, credentials)),
+      saveServerVersion: serverVersion =>
+        runWhileCurrent(() => applyConfigChanges({serverVersion})),
+    });
+    return client;
+  }
+
+  return {
+    getConfig: () => mutex.runExclusive(() => storage.readConfig()),
+
+    updateConfig: changes => mutex.runExclusive(() => applyConfigChanges(changes)),
+
+    getClient: () => mutex.runExclusive(async () => (currentClient ??= await loadClient())),
+
+    connect: ({baseUrl, serverVersion, authKind, username, credentials}, defaultProjectId) =>
+      mutex.runExclusive(async () => {
+        currentClient = null;
+        const previousConfig = await storage.readConfig();
+        await storage.writeCredentials(baseUrl, credentials);
+        await saveConfig({
+          baseUrl,
+          serverVersion,
+          authKind,
+          username,
+          defaultProjectId,
+          lastSyncAt: previousConfig?.baseUrl === baseUrl ? previousConfig.lastSyncAt : null,
+          status: 'ok',
+        });
+      }),
+
+    disconnect: () =>
+      mutex.runExclusive(async () => {
+        currentClient = null;
+        await storage.deleteCredentials();
+        await saveConfig(null);
+      }),
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
