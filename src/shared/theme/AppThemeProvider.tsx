@@ -1,0 +1,51 @@
+import {createContext, useContext, type ReactNode} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+import {deriveColors, type ThemeColors} from './colors';
+import {darkPalettes, lightPalettes, type DarkPaletteId, type LightPaletteId} from './palettes';
+import type {Palette} from './palettes';
+
+export type ThemeMode = 'system' | 'light' | 'dark';
+
+export interface AppTheme {
+  isDark: boolean;
+  colors: ThemeColors;
+}
+
+const themesByPalette = new Map<Palette, AppTheme>();
+
+/** Returns the same object for the same `palette`, so that styles can be cached by theme. */
+function getTheme(palette: Palette, isDark: boolean): AppTheme {
+  const theme = themesByPalette.get(palette) ?? {isDark, colors: deriveColors(palette)};
+  themesByPalette.set(palette, theme);
+  return theme;
+}
+
+const ThemeContext = createContext(getTheme(lightPalettes.paper, false));
+
+interface AppThemeProviderProps {
+  mode: ThemeMode;
+  lightPalette: LightPaletteId;
+  darkPalette: DarkPaletteId;
+  children: ReactNode;
+}
+
+export function AppThemeProvider({
+  mode,
+  lightPalette,
+  darkPalette,
+  children,
+}: AppThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
+  const theme = getTheme(isDark ? darkPalettes[darkPalette] : lightPalettes[lightPalette], isDark);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function useAppTheme(): AppTheme {
+  return useContext(ThemeContext);
+}
