@@ -1,1 +1,13 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: (name: string) => `Clear ${name.toLowerCase()}`,
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  remove: (name: string) => `Remove ${name}`,
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  undo: 'Undo',
+};

@@ -1,0 +1,153 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {strings} from '../../locale';
+import {sizes, spacing} from '../../theme';
+import {AppIcon, type IconName} from '../icon/AppIcon';
+import {AppText} from '../text/AppText';
+import {AppIconButton} from './AppIconButton';
+import {SpringPressable, type SpringPressableProps} from './SpringPressable';
+import {SwitchMark} from './SwitchMark';
+
+interface RowContentProps {
+  icon?: IconName;
+  title: string;
+  subtitle?: string;
+  value?: string;
+  isDanger?: boolean;
+  trailing?: ReactNode;
+}
+
+export interface OptionRowProps
+  extends
+    RowContentProps,
+    Pick<SpringPressableProps, 'role' | 'aria-checked' | 'aria-busy' | 'haptic'> {
+  /** Without it, the row is static text. */
+  onPress?: () => void;
+  hasChevron?: boolean;
+  /** Shows a clear button instead of the chevron. */
+  onClear?: () => void;
+  isDisabled?: boolean;
+}
+
+/** A settings or form row. Its parent supplies the page gutter. */
+export function OptionRow({
+  icon,
+  title,
+  subtitle,
+  value,
+  isDanger,
+  trailing,
+  onPress,
+  hasChevron = false,
+  onClear,
+  isDisabled = false,
+  ...pressableProps
+}: OptionRowProps) {
+  const chevron = hasChevron && !onClear && <AppIcon name="chevronRight" size={20} />;
+  const content = (
+    <RowContent {...{icon, title, subtitle, value, isDanger}} trailing={trailing ?? chevron} />
+  );
+  return (
+    <View style={[styles.container, isDisabled && styles.disabled]}>
+      {onPress ? (
+        <SpringPressable
+          {...pressableProps}
+          aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          pressedScale={0.99}
+          style={[styles.row, onClear && styles.rowBeforeClear]}
+        >
+          {content}
+        </SpringPressable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {onClear && (
+        <AppIconButton
+          icon="close"
+          iconSize={20}
+          label={strings.common.clear(title)}
+          onPress={onClear}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<
+  OptionRowProps,
+  'icon' | 'title' | 'subtitle' | 'isDisabled'
+> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({isOn, onChange, ...props}: SwitchRowProps) {
+  return (
+    <OptionRow
+      {...props}
+      role="switch"
+      aria-checked={isOn}
+      haptic="selection"
+      onPress={() => onChange(!isOn)}
+      trailing={<SwitchMark isOn={isOn} />}
+    />
+  );
+}
+
+function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowContentProps) {
+  const color = isDanger ? 'danger' : 'foreground';
+  return (
+    <>
+      {icon && <AppIcon name={icon} color={color} />}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" color={color} style={styles.text}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText variant="secondary" color="textSecondary" style={styles.text}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {subtitle !== undefined && (
+          <AppText variant="metadata" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The pressed fill extends into the gutter, while the content stays aligned with it.
+  container: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md},
+  row: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: sizes.radius,
+  },
+  rowBeforeClear: {paddingEnd: 0},
+  clear: {marginEnd: -2},
+  texts: {flex: 1, gap: 1},
+  // The value wraps under the title when both do not fit on one line.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: {maxWidth: '100%'},
+  disabled: {opacity: 0.4},
+});

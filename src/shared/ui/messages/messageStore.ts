@@ -1,0 +1,83 @@
+import {AccessibilityInfo} from 'react-native';
+import {createStore} from 'zustand';
+import {strings} from '../../locale';
+import type {Clock} from '../../platform';
+
+export interface MessageAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface BarMessage {
+  id: number;
+  kind: 'undo' | 'info' | 'error';
+  text: string;
+  action?: MessageAction;
+  durationMs: number;
+  expiresAt: number;
+}
+
+export interface UndoOptions {
+  text: string;
+  onUndo: () => void;
+  /** Called when the bar expires without an undo. */
+  onExpire?: () => void;
+}
+
+export interface MessageActions {
+  showUndo: (options: UndoOptions) => void;
+  showInfo: (text: string, action?: MessageAction) => void;
+  showError: (text: string, action?: MessageAction) => void;
+  /** Removes every message, and calls none of their callbacks. */
+  clearMessages: () => void;
+}
+
+const durationsMsByKind = {undo: 5_000, info: 5_000, error: 8_000};
+
+/** Each message has its own timer, so a new message never shortens an earlier one. */
+export function createMessageStore(clock: Clock) {
+  const state = createStore<{messages: BarMessage[]}>(() => ({messages: []}));
+  const cancelTimerById = new Map<number, () => void>();
+  let nextId = 1;
+
+  /** Returns false if the message with `id` was already removed. */
+  function removeMessage(id: number): boolean {
+    cancelTimerById.get(id)?.();
+    state.setState(({messages}) => ({messages: messages.filter(message => message.id !== id)}));
+    return cancelTimerById.delete(id);
+  }
+
+  function addMessage(
+    content: Pick<BarMessage, 'kind' | 'text' | 'action'>,
+    onExpire?: () => void,
+  ) {
+    const {kind, text, action} = content;
+    const duplicate = state.getState().messages.find(message => message.text === text);
+    if (duplicate && duplicate.kind !== 'undo') removeMessage(duplicate.id);
+
+    const id = nextId++;
+    const durationMs = durationsMsByKind[kind];
+    const message = {...content, id, durationMs, expiresAt: clock.getTimestamp() + durationMs};
+    cancelTimerById.set(
+      id,
+      clock.startTimer(() => removeMessage(id) && onExpire?.(), durationMs),
+    );
+    state.setState(({messages}) => ({messages: [message, ...messages]}));
+    AccessibilityInfo.announceForAccessibility(action ? `${text}. ${action.label}` : text);
+  }
+
+  const actions: MessageActions = {
+    showUndo: ({text, onUndo, onExpire}) =>
+      addMessage(
+        {kind: 'undo', text, action: {label: strings.common.undo, onPress: onUndo}},
+        onExpire,
+      ),
+    showInfo: (text, action) => addMessage({kind: 'info', text, action}),
+    showError: (text, action) => addMessage({kind: 'error', text, action}),
+    clearMessages: () => state.getState().messages.forEach(({id}) => removeMessage(id)),
+  };
+
+  return {state, actions, removeMessage, clock};
+}
+
+export type MessageStore = ReturnType<typeof createMessageStore>;

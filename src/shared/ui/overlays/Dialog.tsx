@@ -1,0 +1,88 @@
+import {useEffect, type ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles, durationsMs, spacing} from '../../theme';
+import {AppButton, type AppButtonProps} from '../controls/AppButton';
+import {HardShadowBox} from '../layout/HardShadowBox';
+import {AppText} from '../text/AppText';
+import {OverlayModal} from './OverlayModal';
+
+export interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  /** Side by side where they fit, otherwise stacked. The default variant is `outline`. */
+  actions: AppButtonProps[];
+  /** Called for Android's Back and for a tap outside the dialog. */
+  onClose: () => void;
+  /** Called once the dialog's window is active, which is when a field can take focus. */
+  onShow?: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog(props: DialogProps) {
+  if (!props.isVisible) return null;
+  return (
+    <OverlayModal aria-label={props.title} onRequestClose={props.onClose} onShow={props.onShow}>
+      <DialogContent {...props} />
+    </OverlayModal>
+  );
+}
+
+function DialogContent({title, message, actions, onClose, children}: DialogProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
+  useEffect(() => opacity.set(withTiming(1, {duration: durationsMs.fast})), [opacity]);
+  const padding = {paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg};
+  return (
+    <Animated.View onAccessibilityEscape={onClose} style={[styles.scrim, fadeStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.viewport, padding]}
+        >
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <HardShadowBox style={styles.box} contentStyle={styles.content}>
+            <AppText role="heading" variant="heading" style={styles.text}>
+              {title}
+            </AppText>
+            {message !== undefined && (
+              <AppText variant="secondary" color="textSecondary" style={styles.text}>
+                {message}
+              </AppText>
+            )}
+            {children}
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <AppButton key={action.label} variant="outline" {...action} style={styles.action} />
+              ))}
+            </View>
+          </HardShadowBox>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  fill: {flex: 1},
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  viewport: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  box: {width: '100%', maxWidth: 340},
+  content: {gap: 10, padding: spacing.gutter},
+  text: {textAlign: 'center'},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 10},
+  action: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
+}));
