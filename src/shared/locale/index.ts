@@ -14,6 +14,7 @@ import {server} from './en/server';
 import {settings} from './en/settings';
 import {statistics} from './en/statistics';
 import {sync} from './en/sync';
+import {system} from './en/system';
 
 /** Every text that users see. A text with parameters is a function. */
 export const strings = {
@@ -33,4 +34,5 @@ export const strings = {
   settings,
   statistics,
   sync,
+  system,
 };

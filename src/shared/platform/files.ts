@@ -76,7 +76,7 @@ export interface Archiver {
     archivePath: StoragePath,
     options?: ArchiveOptions,
   ): Promise<void>;
-  /** Lists entries without extracting them. Rejects when the file is not a readable ZIP. */
+  /** Lists file entries without extracting them. Rejects when the file is not a readable ZIP. */
   listEntries(archivePath: StoragePath): Promise<{path: string; sizeBytes: number}[]>;
   /** Rejects on a damaged archive, or an entry whose path leaves `outputDirectory`. */
   extractArchive(
