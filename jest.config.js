@@ -18,7 +18,7 @@ const transformedPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: './test/resolver.js',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
