@@ -5,5 +5,4 @@ export const system = {
   snoozeAction: 'Snooze',
   pickerTitle: {date: 'Pick a date', time: 'Pick a time'},
   pickerConfirm: 'Set',
-  pickerCancel: 'Cancel',
 };
