@@ -1,0 +1,50 @@
+@font-face {
+  font-family: PressStart2P-Regular;
+  src: url('../../../assets/fonts/PressStart2P-Regular.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  src: url('../../../assets/fonts/JetBrainsMono-Regular.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Medium;
+  src: url('../../../assets/fonts/JetBrainsMono-Medium.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-SemiBold;
+  src: url('../../../assets/fonts/JetBrainsMono-SemiBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+html {
+  color-scheme: light dark;
+}
+body {
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+
+/* A phone draws no persistent scroll bar, and no focus ring around a text field. */
+#root * {
+  scrollbar-width: none;
+}
+#root :is(input, textarea) {
+  outline: none;
+}
+
+/* An iframe has no env() insets, so they are set on the element that safe-area-context measures. */
+.is-framed body > [style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
+
+[data-font-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}
