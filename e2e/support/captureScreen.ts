@@ -1,0 +1,54 @@
+import type {Locator} from '@playwright/test';
+import type {AppDriver} from './AppDriver';
+
+const STANDARD_VARIANT = {
+  viewport: {width: 390, height: 844},
+  insets: {top: 47, bottom: 34},
+  colorScheme: 'light' as 'light' | 'dark',
+  fontScale: 1,
+};
+
+const VARIANTS = {
+  light: STANDARD_VARIANT,
+  dark: {...STANDARD_VARIANT, colorScheme: 'dark' as const},
+  small: {...STANDARD_VARIANT, viewport: {width: 320, height: 568}, insets: {top: 20, bottom: 0}},
+  large: {...STANDARD_VARIANT, viewport: {width: 430, height: 932}, insets: {top: 59, bottom: 34}},
+  'large-text': {...STANDARD_VARIANT, fontScale: 2},
+};
+
+type VariantName = keyof typeof VARIANTS;
+
+interface CaptureOptions {
+  variants?: VariantName[];
+  /** Scrolled into view in each variant. */
+  scrollTo?: Locator;
+}
+
+/** Exceeds the app's longest animation, which is 300 ms. */
+const ANIMATION_DURATION_MS = 400;
+const DEFAULT_VARIANTS = (process.env.VARIANTS?.split(',') ??
+  Object.keys(VARIANTS)) as VariantName[];
+
+async function applyVariant(app: AppDriver, variant: typeof STANDARD_VARIANT) {
+  await app.setSafeAreaInsets(variant.insets);
+  await app.page.setViewportSize(variant.viewport);
+  await app.page.emulateMedia({colorScheme: variant.colorScheme});
+  await app.setFontScale(variant.fontScale);
+  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+/** Writes `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
+export async function captureScreen(
+  app: AppDriver,
+  name: string,
+  {variants = DEFAULT_VARIANTS, scrollTo}: CaptureOptions = {},
+): Promise<void> {
+  await app.page.mouse.move(0, 0);
+  for (const variantName of variants) {
+    await applyVariant(app, VARIANTS[variantName]);
+    await scrollTo?.evaluate(element => element.scrollIntoView({block: 'center'}));
+    await app.page.screenshot({path: `screenshots/${variantName}/${name}.png`});
+  }
+  await applyVariant(app, STANDARD_VARIANT);
+  await app.expectAccessible();
+}
