@@ -25,6 +25,7 @@ export function createFakeKeyValueStore(): FakeKeyValueStore {
       triggerPendingFailure(key);
       items.delete(key);
     },
+    clear: async () => items.clear(),
     items,
     failNextWrite() {
       shouldFailWrite = true;
