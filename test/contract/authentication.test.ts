@@ -43,7 +43,11 @@ describeContract('authentication', registerUser => {
   });
 
   it('reports an unknown session as unauthorized', async () => {
-    const credentials = {accessToken: 'unknown', refreshToken: 'unknown', renewAt: null};
+    const credentials = {
+      ...user.account.credentials,
+      accessToken: 'unknown',
+      refreshToken: user.account.credentials.refreshToken && 'unknown',
+    };
 
     await expect(
       createAccountClient(user.account, {credentials}).getTaskSummary(),

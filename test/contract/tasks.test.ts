@@ -39,6 +39,22 @@ describeContract('tasks', registerUser => {
     expect(data).toMatchObject({id, createdAt});
   });
 
+  it.each([
+    ['a completion', 0, [{isDone: true}]],
+    ['a reopen', 0, [{isDone: true}, {isDone: false}]],
+    ['the completion of a repeat', DAY_SECONDS, [{isDone: true}]],
+    ['a new due date after a completion', DAY_SECONDS, [{isDone: true}, {dueAt: DUE_AT}]],
+  ])('returns the stored task from %s', async (_name, repeatAfterSeconds, changeSets) => {
+    const {id} = await user.createTask({dueAt: DUE_AT, repeatAfterSeconds});
+
+    let response;
+    for (const changes of changeSets) {
+      response = await user.client.updateTask((await lookUpTask(id)).document, changes);
+    }
+
+    expect(response.data).toEqual((await lookUpTask(id)).task);
+  });
+
   it('reports the time of the server with a response', async () => {
     const {data, serverTimestamp} = await user.client.createTask(
       user.projectId,

@@ -53,7 +53,8 @@ export const accountRoutes: Routes = {
     return toTokenResult(accounts.issueTokens(user));
   },
 
-  'POST /user/token/refresh': ({accounts, request}) => {
+  'POST /user/token/refresh': ({environment, accounts, request}) => {
+    if (environment.isBefore('2.0')) return createRouteNotFoundResult();
     const refreshToken = REFRESH_COOKIE_PATTERN.exec(request.headers.cookie ?? '')?.[1] ?? '';
     return toTokenResult(accounts.refreshSession(refreshToken));
   },

@@ -1,7 +1,8 @@
 import {getPermission, type Project} from './projectStore';
 import {DELETED_RESULT, paginateItems, type RouteContext, type Routes} from './route';
 
-const FAVORITES_PROJECT = {id: -1, title: 'Favorites', is_archived: false, owner: null};
+const FAVORITES = {id: -1, title: 'Favorites', is_archived: false, owner: null};
+const SAVED_FILTER = {id: -2, title: 'My Open Tasks', is_archived: false, owner: null};
 
 function toProjectDocument({id, title, isArchived, owner}: Project) {
   return {id, title, is_archived: isArchived, owner: {id: owner.id, username: owner.username}};
@@ -24,7 +25,7 @@ export const projectRoutes: Routes = {
         max_permission: hasPermissions ? getPermission(project, user) : undefined,
       }));
     const hasFavorites = tasks.listTasks().some(task => task.is_favorite);
-    return paginateItems(context, documents, hasFavorites ? [FAVORITES_PROJECT] : []);
+    return paginateItems(context, documents, [...(hasFavorites ? [FAVORITES] : []), SAVED_FILTER]);
   },
 
   'GET /projects/:id': ({environment, projects, authenticate, id}) => {

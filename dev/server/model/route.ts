@@ -59,12 +59,12 @@ export function paginateItems(
   const pageSize = Math.min(Number(request.query.per_page ?? maxItemsPerPage), maxItemsPerPage);
   const startIndex = (Number(request.query.page ?? 1) - 1) * pageSize;
   const page = [...items.slice(startIndex, startIndex + pageSize), ...extraItems];
-  const pageCount = page.length === 0 ? 0 : Math.ceil(items.length / pageSize);
+  const pageCount = startIndex >= items.length ? 0 : Math.ceil(items.length / pageSize);
   return {
     headers: {
       'x-pagination-total-pages': String(pageCount),
       'x-pagination-result-count': String(page.length),
     },
-    json: page.length === 0 && environment.isBefore('1.0') ? null : page,
+    json: page,
   };
 }

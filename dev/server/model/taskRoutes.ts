@@ -10,20 +10,20 @@ import {
 import type {ServerEnvironment} from './serverEnvironment';
 import type {TaskDocument} from './taskDocument';
 
-const CONDITION_PATTERN = /^(id|updated) (>|>=|<=) '?([^']+)'?$/;
+const CONDITION_PATTERN = /^(id|updated) (>|<=) '?([^']+)'?$/;
 
 /** Supports the conditions that the app sends. */
 function parseCondition(environment: ServerEnvironment, condition: string) {
   const [, field, operator, text] = CONDITION_PATTERN.exec(condition) ?? [];
   if (!text) throw new ApiError(400, 4024, `Unsupported filter condition: ${condition}`);
 
-  // Before 2.4, the boundary is converted to the server's zone and then compared with UTC values.
-  const boundaryShiftMs = environment.isBefore('2.4') ? environment.utcOffsetMs : 0;
+  // From 1.0 to 2.3, the boundary is converted to the server's zone and compared with UTC values.
+  const hasZoneDefect = !environment.isBefore('1.0') && environment.isBefore('2.4');
+  const boundaryShiftMs = hasZoneDefect ? environment.utcOffsetMs : 0;
   const boundary = field === 'id' ? Number(text) : Date.parse(text) + boundaryShiftMs;
   return (task: TaskDocument): boolean => {
     const value = field === 'id' ? task.id : Date.parse(task.updated);
-    if (operator === '>') return value > boundary;
-    return operator === '>=' ? value >= boundary : value <= boundary;
+    return operator === '>' ? value > boundary : value <= boundary;
   };
 }
 

@@ -62,6 +62,7 @@ export function createTaskStore(environment: ServerEnvironment) {
         updated: formatNow(),
       };
       if (task.done !== storedTask.done) task.done_at = task.done ? formatNow() : NULL_DATE;
+      else if (environment.isBefore('1.0')) task.done_at = normalizeTime(body.done_at);
       if (task.done && !storedTask.done && isRepeatingTask(storedTask)) {
         Object.assign(task, getNextOccurrenceFields(environment, storedTask, task));
       }

@@ -74,7 +74,8 @@ export function createVikunjaClient(options: VikunjaClientOptions): TaskServerCl
   function formatUpdatedCondition(updatedSince: number): string {
     // Before 2.4, the server shifts the boundary by its own UTC offset.
     const marginMs = isVersionBefore(serverVersion, 2, 4) ? MAX_UTC_OFFSET_MS : 0;
-    return `updated >= '${formatServerTime(updatedSince - marginMs)}'`;
+    // On SQLite the server compares times as text, and `>=` misses an equal time.
+    return `updated > '${formatServerTime(updatedSince - marginMs - 1000)}'`;
   }
 
   return {
