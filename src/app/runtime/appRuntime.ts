@@ -1,12 +1,13 @@
-import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createStore} from 'zustand/vanilla';
 import type {AppPlatform} from '../../shared/platform';
 import {startAppSession, type AppSession} from './appSession';
+import {handleNotificationEvent, type NavigationRequestStore} from './notificationEvents';
 
 /** One per process. The screens and the background handlers share it. */
 export interface AppRuntime {
   platform: AppPlatform;
   /** Holds a tapped notification's reminder until navigation is ready to open it. */
-  navigationRequestStore: StoreApi<{reminderId: string | null}>;
+  navigationRequestStore: NavigationRequestStore;
   /** Starts the session on the first call. After a failure, the next call tries again. */
   getSession(): Promise<AppSession>;
 }
@@ -15,7 +16,7 @@ export function createAppRuntime(platform: AppPlatform): AppRuntime {
   let sessionPromise: Promise<AppSession> | null = null;
 
   function getSession(): Promise<AppSession> {
-    sessionPromise ??= startAppSession(platform).catch(error => {
+    sessionPromise ??= startAppSession(platform, navigationRequestStore).catch(error => {
       sessionPromise = null;
       throw error;
     });
@@ -26,5 +27,7 @@ export function createAppRuntime(platform: AppPlatform): AppRuntime {
     reminderId: null,
   }));
 
-  return {platform, navigationRequestStore, getSession};
+  const runtime = {platform, navigationRequestStore, getSession};
+  platform.notificationScheduler.setEventHandler(event => handleNotificationEvent(runtime, event));
+  return runtime;
 }

@@ -1,9 +1,11 @@
 import {finishDeletions} from '../../features/delete-reminder';
 import {applyTimeZone} from '../../features/reschedule-reminder';
+import {createAlertReconciler} from '../../features/schedule-alerts';
 import {openDatabase} from '../../shared/db';
 import {createCoalescedTask, logError} from '../../shared/lib';
 import type {AppPlatform} from '../../shared/platform';
 import {createAppServices, type AppServices} from '../../shared/services';
+import {openNotification, type NavigationRequestStore} from './notificationEvents';
 
 /** The open database with everything that reacts to its changes. It needs no React. */
 export interface AppSession {
@@ -11,11 +13,16 @@ export interface AppSession {
   /** Call it when the screens appear, and each time the app returns to the foreground. */
   enterForeground(): void;
   enterBackground(): void;
+  /** Applies the current zone and reconciles alerts. Every background run calls it. */
+  refillAlerts(): void;
   /** Resolves when the work that follows the changes made so far has finished. */
   waitForIdle(): Promise<void>;
 }
 
-export async function startAppSession(platform: AppPlatform): Promise<AppSession> {
+export async function startAppSession(
+  platform: AppPlatform,
+  navigationRequestStore: NavigationRequestStore,
+): Promise<AppSession> {
   const services = createAppServices(platform, await openDatabase(platform.sqlDriver));
 
   // No undo bar survives a restart. A failure here, such as a full disk, must not block reading.
@@ -23,18 +30,33 @@ export async function startAppSession(platform: AppPlatform): Promise<AppSession
     logError('finishDeletions', error),
   );
 
-  const reconciliation = createCoalescedTask('Reconciliation', async () => {
-    await applyTimeZone(services);
-  });
-  services.subscribeToChanges(() => reconciliation.request());
-  reconciliation.request();
+  // Separate tasks: alerts read wall-clock values, so a failed zone update does not stop them.
+  const timeZoneTask = createCoalescedTask('applyTimeZone', () => applyTimeZone(services));
+  const alertReconciler = createAlertReconciler(services);
+  function refillAlerts() {
+    timeZoneTask.request();
+    alertReconciler.request();
+  }
+  services.subscribeToChanges(refillAlerts);
+  refillAlerts();
 
   return {
     services,
+    refillAlerts,
     enterForeground() {
-      reconciliation.request();
+      alertReconciler.setForeground(true);
+      refillAlerts();
+      platform.notificationScheduler
+        .takeLaunchNotification()
+        .then(notification => openNotification(navigationRequestStore, notification))
+        .catch(error => logError('takeLaunchNotification', error));
     },
-    enterBackground() {},
-    waitForIdle: () => reconciliation.waitForIdle(),
+    enterBackground() {
+      alertReconciler.setForeground(false);
+    },
+    async waitForIdle() {
+      await timeZoneTask.waitForIdle();
+      await alertReconciler.waitForIdle();
+    },
   };
 }

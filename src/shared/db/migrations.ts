@@ -1,3 +1,4 @@
+import {ALERT_SCHEMA} from './schema/alerts';
 import {COMPLETION_SCHEMA} from './schema/completions';
 import {REMINDER_SCHEMA} from './schema/reminders';
 import {SYNC_SCHEMA} from './schema/sync';
@@ -9,5 +10,8 @@ export interface Migration {
 
 /** Append-only: a released migration never changes. Each one runs in its own transaction. */
 export const MIGRATIONS: readonly Migration[] = [
-  {version: 1, statements: [...REMINDER_SCHEMA, ...COMPLETION_SCHEMA, ...SYNC_SCHEMA]},
+  {
+    version: 1,
+    statements: [...REMINDER_SCHEMA, ...COMPLETION_SCHEMA, ...SYNC_SCHEMA, ...ALERT_SCHEMA],
+  },
 ];

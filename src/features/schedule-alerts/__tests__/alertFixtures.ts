@@ -1,0 +1,41 @@
+import {createTestDevice, type TestDevice} from '../../../../test/createTestDevice';
+import type {TestPlatformOptions} from '../../../../test/createTestPlatform';
+import {EMPTY_TIMING, type ReminderDraft, type Timing} from '../../../entities/reminder';
+import {createReminder} from '../../save-reminder';
+
+export const DAILY = {kind: 'daily'} as const;
+
+/** `dateTime` is in UTC, which is London's winter time. */
+export const parseUtc = (dateTime: string) => Date.parse(`${dateTime.replace(' ', 'T')}Z`);
+export const formatUtc = (timestamp: number) =>
+  new Date(timestamp).toISOString().slice(0, 16).replace('T', ' ');
+
+export async function createPermittedDevice(options?: TestPlatformOptions) {
+  const device = await createTestDevice(options);
+  device.platform.notificationScheduler.setSystemStatus({permission: 'granted'});
+  await refillAlerts(device);
+  return device;
+}
+
+export async function refillAlerts({session}: TestDevice) {
+  session.refillAlerts();
+  await session.waitForIdle();
+}
+
+export async function addReminder(
+  device: TestDevice,
+  timing: Partial<Timing>,
+  fields: Partial<ReminderDraft> = {},
+) {
+  const draft = {title: 'Water plants', timing: {...EMPTY_TIMING, ...timing}, ...fields};
+  const reminder = await createReminder(device, draft);
+  await device.session.waitForIdle();
+  return reminder;
+}
+
+export const getScheduled = (device: TestDevice) =>
+  device.platform.notificationScheduler.getState().scheduled;
+export const getDisplayed = (device: TestDevice) =>
+  device.platform.notificationScheduler.getState().displayed;
+export const listScheduledTimes = (device: TestDevice) =>
+  getScheduled(device).map(request => formatUtc(request.fireAt));

@@ -1,0 +1,6 @@
+export * from './model/alertReconciler';
+export {
+  reportFailedAction,
+  scheduleTestAlert,
+  STATUS_DELAY_SECONDS,
+} from './model/statusNotification';
