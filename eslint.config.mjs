@@ -28,32 +28,62 @@ const nativeModuleImports = {
 const luxonImports = {group: ['luxon'], message: 'Use the functions in src/shared/time.'};
 
 const unavailableGlobals = [
+  'Atomics',
   'Buffer',
   'crypto',
   'document',
+  'FinalizationRegistry',
+  'Iterator',
   'localStorage',
   'navigator',
+  'SharedArrayBuffer',
   'structuredClone',
+  'Temporal',
   'TextDecoder',
   'URL',
   'URLSearchParams',
+  'WebAssembly',
   'window',
 ].map(name => ({name, message: `${name} is missing or incomplete in Hermes.`}));
 
+const unavailableStaticMembers = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
 const unavailableProperties = [
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale', 'DisplayNames'].map(
-    property => ({object: 'Intl', property}),
+  ...Object.entries(unavailableStaticMembers).flatMap(([object, properties]) =>
+    properties.map(property => ({object, property})),
   ),
-  {object: 'Object', property: 'groupBy'},
-  {object: 'Map', property: 'groupBy'},
-  {object: 'Array', property: 'fromAsync'},
-  {object: 'Promise', property: 'withResolvers'},
-  {object: 'AbortSignal', property: 'timeout'},
-  {object: 'AbortSignal', property: 'any'},
-  {property: 'throwIfAborted'},
-  {property: 'toSorted'},
-  {property: 'formatRange'},
+  ...['formatRange', 'throwIfAborted', 'toSorted'].map(property => ({property})),
 ].map(entry => ({...entry, message: 'This API is missing in Hermes or React Native.'}));
+
+const localDateMethods = [
+  'getDate',
+  'getDay',
+  'getFullYear',
+  'getHours',
+  'getMinutes',
+  'getMonth',
+  'getTimezoneOffset',
+].map(property => ({
+  property,
+  message: 'In Hermes, Date keeps the time zone of app start. Use src/shared/time.',
+}));
 
 export default typescript.config(
   {ignores: ['android', 'ios', 'build', 'coverage', 'dev/dist', 'test-results', 'test/fixtures']},
@@ -78,7 +108,7 @@ export default typescript.config(
     ignores: testFiles,
     rules: {
       'no-restricted-globals': ['error', ...unavailableGlobals],
-      'no-restricted-properties': ['error', ...unavailableProperties],
+      'no-restricted-properties': ['error', ...unavailableProperties, ...localDateMethods],
       'no-restricted-syntax': [
         'error',
         {
