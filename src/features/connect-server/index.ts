@@ -1,0 +1,2 @@
+export {useSignInForm} from './model/useSignInForm';
+export {SignInFields} from './ui/SignInFields';
