@@ -1,9 +1,12 @@
 import {Mutex} from 'async-mutex';
 import {
   createVikunjaClient,
+  discoverServer,
+  signInToServer,
   TaskServerError,
   type HttpTransport,
   type ServerAccount,
+  type ServerLogin,
   type TaskServerClient,
 } from '../../../shared/api';
 import type {Clock} from '../../../shared/platform';
@@ -23,6 +26,10 @@ export interface ServerConnection {
    * sends nothing more and rejects as `offline`.
    */
   getClient(): Promise<TaskServerClient | null>;
+  /** Checks the address and the login, and stores nothing. See `signInToServer` for failures. */
+  signIn(baseUrl: string, login: ServerLogin): Promise<ServerAccount>;
+  /** Returns a client for use before `connect`. It does not refresh the session. */
+  createTemporaryClient(account: ServerAccount): TaskServerClient;
   connect(account: ServerAccount, defaultProjectId: number): Promise<void>;
   /** Clears the config and the credentials. Sends no request. */
   disconnect(): Promise<void>;
@@ -83,6 +90,19 @@ export function createServerConnection({
     updateConfig: changes => mutex.runExclusive(() => applyConfigChanges(changes)),
 
     getClient: () => mutex.runExclusive(async () => (currentClient ??= await loadClient())),
+
+    signIn: async (baseUrl, login) =>
+      signInToServer({transport, clock}, await discoverServer(transport, baseUrl), login),
+
+    createTemporaryClient: account =>
+      createVikunjaClient({
+        ...account,
+        transport,
+        clock,
+        credentials: {...account.credentials, refreshToken: null, renewAt: null},
+        saveCredentials: () => Promise.resolve(),
+        saveServerVersion: () => Promise.resolve(),
+      }),
 
     connect: ({baseUrl, serverVersion, authKind, username, credentials}, defaultProjectId) =>
       mutex.runExclusive(async () => {

@@ -1,13 +1,7 @@
 import {useState} from 'react';
-import type {ServerConfig} from '../../../entities/server-config';
-import {
-  discoverServer,
-  signInToServer,
-  type HttpTransport,
-  type ServerAccount,
-} from '../../../shared/api';
+import type {ServerConfig, ServerConnection} from '../../../entities/server-config';
+import type {ServerAccount} from '../../../shared/api';
 import {strings} from '../../../shared/locale';
-import {useServices} from '../../../shared/services';
 import {describeSignInFailure} from './describeSignInFailure';
 import {
   EMPTY_SIGN_IN_VALUES,
@@ -18,7 +12,7 @@ import {
 } from './signInForm';
 
 interface SignInFormOptions {
-  transport: HttpTransport;
+  connection: ServerConnection;
   /** Prefills the form, for a user who signs in again. */
   config: ServerConfig | null;
   onSignedIn: (account: ServerAccount) => Promise<void>;
@@ -26,8 +20,7 @@ interface SignInFormOptions {
 
 export type SignInForm = ReturnType<typeof useSignInForm>;
 
-export function useSignInForm({transport, config, onSignedIn}: SignInFormOptions) {
-  const {clock} = useServices().platform;
+export function useSignInForm({connection, config, onSignedIn}: SignInFormOptions) {
   const [initialValues] = useState(() => getInitialValues(config));
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState<SignInErrors>({});
@@ -47,8 +40,7 @@ export function useSignInForm({transport, config, onSignedIn}: SignInFormOptions
     setErrors({});
     setIsSubmitting(true);
     try {
-      const server = await discoverServer(transport, baseUrl);
-      const account = await signInToServer({transport, clock}, server, login);
+      const account = await connection.signIn(baseUrl, login);
       if (account.writableProjects.length > 0) await onSignedIn(account);
       else showErrors({form: strings.server.errors.noWritableProject});
     } catch (error) {
