@@ -1,2 +1,3 @@
 export * from './model/completeReminder';
 export * from './model/reopenReminder';
+export * from './ui/useCompletionActions';

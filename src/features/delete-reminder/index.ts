@@ -1,2 +1,3 @@
 export * from './model/deleteReminder';
 export * from './model/finishDeletions';
+export * from './ui/useDeleteAction';

@@ -1,2 +1,3 @@
 export * from './model/applyTimeZone';
 export * from './model/rescheduleReminder';
+export * from './ui/useRescheduleActions';

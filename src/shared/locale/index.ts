@@ -1,5 +1,6 @@
 import {activeList} from './en/activeList';
 import {alerts} from './en/alerts';
+import {app} from './en/app';
 import {attachments} from './en/attachments';
 import {backup} from './en/backup';
 import {calendar} from './en/calendar';
@@ -20,6 +21,7 @@ import {system} from './en/system';
 export const strings = {
   activeList,
   alerts,
+  app,
   attachments,
   backup,
   calendar,

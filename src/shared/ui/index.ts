@@ -6,7 +6,7 @@ export {Chip, DismissibleChip} from './controls/Chip';
 export {ChipGroup} from './controls/ChipGroup';
 export {HapticsProvider, useHaptics} from './controls/HapticsProvider';
 export {OptionRow, SwitchRow} from './controls/OptionRow';
-export {SpringPressable} from './controls/SpringPressable';
+export {SpringPressable, type SpringPressableProps} from './controls/SpringPressable';
 export {SearchField} from './fields/SearchField';
 export {TextField} from './fields/TextField';
 export {AppIcon, type IconName} from './icon/AppIcon';

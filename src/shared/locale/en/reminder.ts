@@ -16,6 +16,14 @@ export const reminder = {
     monthlyOn: (dayOfMonth: number) => `Monthly on the ${formatOrdinal(dayOfMonth)}`,
     yearlyOn: (date: string) => `Yearly on ${date}`,
   },
+  alertInterval: (duration: string) => `Every ${duration}`,
+  earlyAlertLead: (duration: string) => `${duration} before`,
+  missing: {
+    title: 'This reminder is gone',
+    message: 'It was deleted, here or on your server.',
+    action: 'Go back',
+  },
+  loadFailed: {title: "Couldn't load this reminder", message: 'Nothing is lost. Try again.'},
   errors: {
     titleRequired: 'Title required',
     titleTooLong: (length: number, limit: number) =>

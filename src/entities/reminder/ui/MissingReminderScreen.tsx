@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {strings} from '../../../shared/locale';
+import {EmptyState, ScreenContainer, ScreenHeader} from '../../../shared/ui';
+import type {Reminder} from '../model/reminder';
+
+interface MissingReminderScreenProps {
+  query: UseQueryResult<Reminder | null>;
+  presentation?: 'stack' | 'modal';
+}
+
+/** The loading, failed and deleted states of a screen that shows one reminder. */
+export function MissingReminderScreen({query, presentation}: MissingReminderScreenProps) {
+  const navigation = useNavigation();
+  const goBack = () => navigation.goBack();
+  const {missing, loadFailed} = strings.reminder;
+  return (
+    <ScreenContainer presentation={presentation} header={<ScreenHeader onBack={goBack} />}>
+      {query.isError && (
+        <EmptyState
+          icon="warning"
+          {...loadFailed}
+          action={{label: strings.common.retry, onPress: () => void query.refetch()}}
+        />
+      )}
+      {query.isSuccess && (
+        <EmptyState icon="bin" {...missing} action={{label: missing.action, onPress: goBack}} />
+      )}
+    </ScreenContainer>
+  );
+}
