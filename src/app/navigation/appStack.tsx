@@ -1,0 +1,22 @@
+import type {StaticParamList} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ReminderDetailPage} from '../../pages/reminder-detail';
+import {ReminderEditorPage} from '../../pages/reminder-editor';
+import {appTabs} from './appTabs';
+
+export const appStack = createNativeStackNavigator({
+  screenOptions: {headerShown: false},
+  screens: {
+    Tabs: appTabs,
+    ReminderDetail: ReminderDetailPage,
+    ReminderEditor: {screen: ReminderEditorPage, options: {presentation: 'modal'}},
+  },
+});
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends StaticParamList<typeof appStack> {}
+  }
+}

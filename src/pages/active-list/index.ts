@@ -1,0 +1,1 @@
+export {ActiveListPage} from './ui/ActiveListPage';

@@ -1,0 +1,57 @@
+import {formatDue, formatRepeatLabel, getTiming} from '../../../entities/reminder';
+import {strings} from '../../../shared/locale';
+import type {DisplayTime} from '../../../shared/services';
+import {toLocalDateTime} from '../../../shared/time';
+import type {IconName} from '../../../shared/ui';
+import type {ActiveReminder} from '../api/activeListQueries';
+import type {DueGroup} from './dueGroups';
+
+/** One entry of the line under a row's title. */
+export interface MetadataEntry {
+  text: string;
+  /** Replaces `text` for a screen reader. */
+  spokenText?: string;
+  icon?: IconName;
+  isDanger?: boolean;
+}
+
+function formatRowDue(reminder: ActiveReminder, group: DueGroup, displayTime: DisplayTime): string {
+  if (group !== 'today') return formatDue(reminder, displayTime);
+  const {time} = getTiming(reminder, displayTime.timeZone);
+  return time === null ? strings.activeList.allDay : displayTime.formatter.formatTime(time);
+}
+
+function formatSnoozeEnd(snoozedUntil: number, {timeZone, today, formatter}: DisplayTime): string {
+  const {date, time} = toLocalDateTime(snoozedUntil, timeZone);
+  return date === today ? formatter.formatTime(time) : formatter.formatTimestamp(snoozedUntil);
+}
+
+export function buildRowMetadata(
+  reminder: ActiveReminder,
+  group: DueGroup,
+  displayTime: DisplayTime,
+): MetadataEntry[] {
+  const text = strings.activeList;
+  const {dueAt, repeatRule, attachmentCount, snoozedUntil, isReadOnly} = reminder;
+  const entries: MetadataEntry[] = [];
+  if (dueAt !== null) {
+    const due = formatRowDue(reminder, group, displayTime);
+    const isDanger = group === 'overdue';
+    entries.push({
+      text: due,
+      spokenText: isDanger ? `${text.groups.overdue}, ${due}` : due,
+      isDanger,
+    });
+  }
+  if (repeatRule) entries.push({icon: 'repeat', text: formatRepeatLabel(repeatRule, displayTime)});
+  if (attachmentCount > 0) {
+    const spokenText = text.attachmentCount(attachmentCount);
+    entries.push({icon: 'paperclip', text: String(attachmentCount), spokenText});
+  }
+  if (snoozedUntil !== null && snoozedUntil > displayTime.now) {
+    const snoozeEnd = formatSnoozeEnd(snoozedUntil, displayTime);
+    entries.push({icon: 'alarm', text: text.snoozedUntil(snoozeEnd)});
+  }
+  if (isReadOnly) entries.push({text: text.readOnly});
+  return entries;
+}

@@ -1,0 +1,94 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useCompletionActions} from '../../../features/complete-reminder';
+import {useDeleteAction} from '../../../features/delete-reminder';
+import {strings} from '../../../shared/locale';
+import {spacing} from '../../../shared/theme';
+import {SectionHeading} from '../../../shared/ui';
+import type {ActiveReminder} from '../api/activeListQueries';
+import type {ActiveListItem} from '../model/useActiveList';
+import {ReminderRow, type RowActions} from './ReminderRow';
+import {RescheduleMenu} from './RescheduleMenu';
+import {useRemovalTransition} from './useRemovalTransition';
+
+interface ReminderListProps {
+  items: ActiveListItem[];
+  terms: readonly string[];
+  isServerConnected?: boolean;
+  onEndReached: () => void;
+}
+
+const getItemKey = (item: ActiveListItem) =>
+  item.type === 'heading' ? item.group : item.reminder.id;
+const getItemType = (item: ActiveListItem) => item.type;
+
+export function ReminderList({
+  items,
+  terms,
+  isServerConnected = false,
+  onEndReached,
+}: ReminderListProps) {
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<ActiveListItem>>(null);
+  const {markDone} = useCompletionActions();
+  const deleteWithUndo = useDeleteAction();
+  const {visibleItems, removeAfterHold} = useRemovalTransition(items, listRef);
+  const [menuReminder, setMenuReminder] = useState<ActiveReminder | null>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [terms]);
+
+  const actions = useMemo<RowActions>(
+    () => ({
+      openDetail: ({id}) => navigation.navigate('ReminderDetail', {reminderId: id}),
+      openMenu: setMenuReminder,
+      markDone: reminder => removeAfterHold(markDone(reminder)),
+      deleteReminder: ({id}) => removeAfterHold(deleteWithUndo(id)),
+    }),
+    [navigation, markDone, deleteWithUndo, removeAfterHold],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={visibleItems}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={({item}) =>
+          item.type === 'heading' ? (
+            <SectionHeading
+              title={strings.activeList.groups[item.group]}
+              count={item.count}
+              isDanger={item.group === 'overdue'}
+              style={styles.heading}
+            />
+          ) : (
+            <ReminderRow
+              reminder={item.reminder}
+              group={item.group}
+              terms={terms}
+              hasSyncBadge={isServerConnected}
+              actions={actions}
+            />
+          )
+        }
+        onEndReached={onEndReached}
+        onEndReachedThreshold={0.5}
+        // The default keeps the first visible row still, which hides a row added above it.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      <RescheduleMenu reminder={menuReminder} onClose={() => setMenuReminder(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingHorizontal: spacing.gutter},
+  // The last row can scroll clear of the undo bar.
+  content: {paddingBottom: 56},
+});

@@ -1,0 +1,1 @@
+export {ReminderDetailPage} from './ui/ReminderDetailPage';

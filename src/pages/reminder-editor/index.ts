@@ -1,0 +1,1 @@
+export {ReminderEditorPage} from './ui/ReminderEditorPage';

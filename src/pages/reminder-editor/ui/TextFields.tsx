@@ -1,0 +1,57 @@
+import {useEffect, useRef} from 'react';
+import {StyleSheet, View, type TextInput} from 'react-native';
+import type {DraftErrors, ReminderDraft} from '../../../entities/reminder';
+import {strings} from '../../../shared/locale';
+import {spacing} from '../../../shared/theme';
+import {TextField} from '../../../shared/ui';
+
+interface TextFieldsProps {
+  draft: ReminderDraft;
+  errors: DraftErrors;
+  shouldFocusTitle: boolean;
+  onChange: (fields: Partial<ReminderDraft>) => void;
+}
+
+/** Focus during a modal's first frames shows a caret and no keyboard on Android. */
+const FOCUS_DELAY_MS = 100;
+
+export function TextFields({draft, errors, shouldFocusTitle, onChange}: TextFieldsProps) {
+  const titleRef = useRef<TextInput>(null);
+  const notesRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!shouldFocusTitle) return;
+    const timerId = setTimeout(() => {
+      if (!notesRef.current?.isFocused()) titleRef.current?.focus();
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [shouldFocusTitle]);
+
+  return (
+    <View style={styles.fields}>
+      <TextField
+        ref={titleRef}
+        hasPrompt
+        isLabelHidden
+        label={strings.editor.title}
+        placeholder={strings.editor.title}
+        value={draft.title}
+        error={errors.title}
+        enterKeyHint="done"
+        onChangeText={title => onChange({title})}
+      />
+      <TextField
+        ref={notesRef}
+        multiline
+        isLabelHidden
+        label={strings.editor.notes}
+        placeholder={strings.editor.notes}
+        value={draft.notes}
+        error={errors.notes}
+        onChangeText={notes => onChange({notes})}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({fields: {gap: 10, paddingTop: spacing.sm}});
