@@ -14,13 +14,19 @@ export interface AppTheme {
 const themesByPalette = new Map<Palette, AppTheme>();
 
 /** Returns the same object for the same `palette`, so that styles can be cached by theme. */
-function getTheme(palette: Palette, isDark: boolean): AppTheme {
+function getTheme(palette: Palette): AppTheme {
+  const isDark = Object.values(darkPalettes).includes(palette);
   const theme = themesByPalette.get(palette) ?? {isDark, colors: deriveColors(palette)};
   themesByPalette.set(palette, theme);
   return theme;
 }
 
-const ThemeContext = createContext(getTheme(lightPalettes.paper, false));
+const ThemeContext = createContext(getTheme(lightPalettes.paper));
+
+/** Renders `children` in `palette`, whatever the theme setting is. */
+export function PaletteProvider({palette, children}: {palette: Palette; children: ReactNode}) {
+  return <ThemeContext value={getTheme(palette)}>{children}</ThemeContext>;
+}
 
 interface AppThemeProviderProps {
   mode: ThemeMode;
@@ -37,12 +43,11 @@ export function AppThemeProvider({
 }: AppThemeProviderProps) {
   const systemScheme = useColorScheme();
   const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
-  const theme = getTheme(isDark ? darkPalettes[darkPalette] : lightPalettes[lightPalette], isDark);
   return (
-    <ThemeContext value={theme}>
+    <PaletteProvider palette={isDark ? darkPalettes[darkPalette] : lightPalettes[lightPalette]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
-    </ThemeContext>
+    </PaletteProvider>
   );
 }
 

@@ -1,4 +1,10 @@
-export {AppThemeProvider, useAppTheme, type AppTheme, type ThemeMode} from './AppThemeProvider';
+export {
+  AppThemeProvider,
+  PaletteProvider,
+  useAppTheme,
+  type AppTheme,
+  type ThemeMode,
+} from './AppThemeProvider';
 export {deriveColors, type ThemeColors} from './colors';
 export {createThemedStyles} from './createThemedStyles';
 export {durationsMs, sizes, spacing} from './metrics';

@@ -103,19 +103,19 @@ function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowConte
     <>
       {icon && <AppIcon name={icon} color={color} />}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText variant="rowTitle" color={color} style={styles.text}>
+        <View style={styles.labels}>
+          <AppText variant="rowTitle" color={color}>
             {title}
           </AppText>
-          {value !== undefined && (
-            <AppText variant="secondary" color="textSecondary" style={styles.text}>
-              {value}
+          {subtitle !== undefined && (
+            <AppText variant="metadata" color="textSecondary">
+              {subtitle}
             </AppText>
           )}
         </View>
-        {subtitle !== undefined && (
-          <AppText variant="metadata" color="textSecondary">
-            {subtitle}
+        {value !== undefined && (
+          <AppText variant="secondary" color="textSecondary" style={styles.value}>
+            {value}
           </AppText>
         )}
       </View>
@@ -139,15 +139,15 @@ const styles = StyleSheet.create({
   },
   rowBeforeClear: {paddingEnd: 0},
   clear: {marginEnd: -2},
-  texts: {flex: 1, gap: 1},
-  // The value wraps under the title when both do not fit on one line.
-  titleLine: {
+  // A value that needs more than half of the row wraps under the labels.
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  text: {maxWidth: '100%'},
+  labels: {flexGrow: 1, flexBasis: '45%', gap: 1},
+  value: {maxWidth: '100%'},
   disabled: {opacity: 0.4},
 });
