@@ -28,6 +28,7 @@ function checkAndroidLibrary(projectRoot: string, name: string, sourceDirectory:
     .flatMap(readPermissions)
     .map(permission => permission.name)
     .filter(permission => !appPermissions.some(declared => declared.name === permission));
+  const buildScripts = listFiles(sourceDirectory, /^build\.gradle(\.kts)?$/);
 
   return listViolations([
     [
@@ -35,7 +36,7 @@ function checkAndroidLibrary(projectRoot: string, name: string, sourceDirectory:
       `${name} merges ${unhandledPermissions.join()}, which the manifest neither lists nor removes`,
     ],
     [
-      !readText(sourceDirectory, 'build.gradle').includes('jcenter()'),
+      !buildScripts.some(scriptPath => readText(scriptPath).includes('jcenter()')),
       `${name} calls jcenter(), which Gradle 9 removed`,
     ],
   ]);

@@ -1,4 +1,5 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import {logError} from '../../shared/lib';
 import type {BackgroundTasks} from '../../shared/platform';
 import {hasErrorCode} from './hasErrorCode';
 
@@ -20,7 +21,7 @@ export function createBackgroundTasks(): BackgroundTasks {
     try {
       await taskHandler?.();
     } catch (error) {
-      console.error(`Background task failed: taskId=${taskId}`, error);
+      logError('Background task', error);
     }
     BackgroundFetch.finish(taskId);
   }

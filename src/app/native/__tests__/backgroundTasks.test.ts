@@ -73,7 +73,7 @@ it('finishes a headless run only after the handler settles', async () => {
 
 it('finishes a run whose handler rejects', async () => {
   const {handler, nativeModule, runHeadlessTask} = createDevice();
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   handler.mockRejectedValue(new Error('Disk full'));
 
   await runHeadlessTask({taskId, timeout: false});

@@ -167,7 +167,7 @@ describe('on android', () => {
 
   it('ends the headless task when the handler rejects', async () => {
     const {runHeadlessTask, handler, notification} = await deliverOn('android');
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     handler.mockRejectedValue(new Error('Disk full'));
 
     const task = runHeadlessTask({type: EVENT_TYPES.delivered, detail: {notification}});

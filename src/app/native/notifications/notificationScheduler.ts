@@ -7,6 +7,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {logError} from '../../../shared/lib';
 import type {
   DisplayedNotification,
   KeyValueStore,
@@ -89,7 +90,7 @@ export function createNotificationScheduler(keyValueStore: KeyValueStore): Notif
           await handler({type, notification});
         } catch (error) {
           // React Native keeps a rejected headless task running until its timeout.
-          console.error(`Notification event failed: type=${type}, id=${notification.id}`, error);
+          logError(`Notification event ${type}`, error);
         }
       }
       notifee.onBackgroundEvent(dispatchEvent);
