@@ -1,0 +1,123 @@
+import {captureScreen, expect, test} from '../support';
+
+const LONG_TITLE = 'Ask the landlord about the boiler service and the meter reading. '
+  .repeat(4)
+  .slice(0, 250);
+const LONG_NOTES = 'The boiler makes a noise at night 🔧 מים חמים. '.repeat(220).slice(0, 10_000);
+
+const getButton = (page, name) => page.getByRole('button', {name});
+
+test('active list', async ({app, page}) => {
+  await app.open({time: '2027-01-11T12:00', sampleData: true});
+  await captureScreen(app, 'active');
+
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('the');
+  await captureScreen(app, 'active-search');
+
+  await page.getByRole('searchbox').fill('zebra');
+  await captureScreen(app, 'active-no-results');
+});
+
+test('active list without reminders', async ({app}) => {
+  await app.open();
+  await captureScreen(app, 'active-empty');
+});
+
+test('active list with extreme content', async ({app}) => {
+  await app.open({
+    reminders: [
+      {
+        title: LONG_TITLE,
+        dueDate: '2026-12-30',
+        dueTime: '17:00',
+        repeatRule: {kind: 'interval', intervalDays: 365},
+      },
+      {title: 'لا تنس شراء الحليب 🥛', dueDate: '2027-01-11', isReadOnly: true},
+      ...Array.from({length: 1200}, (_, index) => ({title: `Item ${index}`})),
+    ],
+  });
+  await captureScreen(app, 'active-extreme');
+});
+
+test('active list that fails to load', async ({app, page}) => {
+  await app.open({reminders: [{title: 'Milk'}]});
+  await app.failNextWrite({pattern: /AS attachmentCount/});
+  await app.returnToForeground();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'active-error');
+});
+
+test('swipe, undo and the long-press menu', async ({app, page}) => {
+  await app.open({time: '2027-01-11T12:00', sampleData: true});
+  await app.pauseClock();
+  await getButton(page, /^Water plants/).click({delay: 900});
+  await captureScreen(app, 'active-menu');
+  await app.pressBack();
+
+  await app.swipeLeft(getButton(page, /^Renew passport/));
+  await expect(getButton(page, /^Renew passport/)).toBeHidden();
+  await app.swipeLeft(getButton(page, /^Water plants/), {widthFraction: 0.45, release: false});
+  await captureScreen(app, 'active-swipe-undo', {variants: ['light', 'dark']});
+});
+
+test('editor', async ({app, page}) => {
+  await app.open();
+  await getButton(page, 'Create a reminder').click();
+  await captureScreen(app, 'editor-new');
+
+  await page.getByRole('radio', {name: 'Weekly'}).click();
+  await getButton(page, 'Save').click();
+  await captureScreen(app, 'editor-errors');
+
+  await page.getByRole('textbox', {name: 'Title'}).fill('Water plants');
+  await getButton(page, /^Time/).click();
+  await app.pickTime('18:00');
+  await page.getByRole('checkbox', {name: 'Wednesday'}).click();
+  await page.getByRole('checkbox', {name: 'Friday'}).click();
+  await captureScreen(app, 'editor-weekly', {scrollTo: page.getByText(/^Then/)});
+
+  await page.getByRole('radio', {name: 'Monthly'}).click();
+  await page.getByRole('textbox', {name: 'Day of the month'}).fill('31');
+  await captureScreen(app, 'editor-monthly', {scrollTo: page.getByText(/^Then/)});
+
+  await getButton(page, /^Keep alerting/).click();
+  await captureScreen(app, 'editor-keep-alerting');
+  await app.pressBack();
+
+  await app.failNextWrite({pattern: /INTO reminders/});
+  await app.pauseClock();
+  await getButton(page, 'Save').click();
+  await captureScreen(app, 'editor-save-failed');
+
+  await getButton(page, 'Cancel').click();
+  await captureScreen(app, 'editor-discard');
+});
+
+test('detail', async ({app, page}) => {
+  await app.open({time: '2027-01-11T12:00', sampleData: true});
+  await getButton(page, /^Renew passport/).click();
+  await captureScreen(app, 'detail');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Water plants/).click();
+  await captureScreen(app, 'detail-repeat');
+});
+
+test('detail and editor with extreme content', async ({app, page}) => {
+  await app.open({reminders: [{title: LONG_TITLE, notes: LONG_NOTES}]});
+  await getButton(page, /^Ask the landlord/).click();
+  await captureScreen(app, 'detail-extreme');
+
+  await getButton(page, 'Edit').click();
+  await page.getByRole('textbox', {name: 'Title'}).fill(`${LONG_TITLE} and more`);
+  await captureScreen(app, 'editor-extreme');
+});
+
+test('detail of a deleted reminder', async ({app, page}) => {
+  await app.open();
+  await page.evaluate(() =>
+    window.preview.runtime.navigationRequestStore.setState({reminderId: 'deleted'}),
+  );
+  await captureScreen(app, 'detail-missing');
+});
