@@ -8,6 +8,6 @@ export const COMPLETION_SCHEMA = [
     on_time INTEGER NOT NULL,
     reopened_at INTEGER
   )`,
-  'CREATE INDEX completions_by_time ON completions (completed_at, on_time)',
+  'CREATE INDEX completions_by_time ON completions (completed_at, id, on_time)',
   'CREATE INDEX completions_by_reminder ON completions (reminder_id, completed_at)',
 ];
