@@ -2,12 +2,15 @@ import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ReminderDetailPage} from '../../pages/reminder-detail';
 import {ReminderEditorPage} from '../../pages/reminder-editor';
+import {AboutPage, ThemePage} from '../../pages/settings';
 import {appTabs} from './appTabs';
 
 export const appStack = createNativeStackNavigator({
   screenOptions: {headerShown: false},
   screens: {
     Tabs: appTabs,
+    Theme: ThemePage,
+    About: AboutPage,
     ReminderDetail: ReminderDetailPage,
     ReminderEditor: {screen: ReminderEditorPage, options: {presentation: 'modal'}},
   },

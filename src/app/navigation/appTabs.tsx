@@ -1,5 +1,8 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {ActiveListPage} from '../../pages/active-list';
+import {HistoryPage} from '../../pages/history';
+import {SettingsPage} from '../../pages/settings';
+import {StatisticsPage} from '../../pages/statistics';
 import {strings} from '../../shared/locale';
 import {AppTabBar} from '../../shared/ui';
 
@@ -32,5 +35,8 @@ export const appTabs = createBottomTabNavigator({
   screenOptions: {headerShown: false},
   screens: {
     Active: ActiveListPage,
+    History: HistoryPage,
+    Statistics: StatisticsPage,
+    Settings: SettingsPage,
   },
 });

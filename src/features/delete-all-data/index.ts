@@ -1,0 +1,2 @@
+export {deleteAllData} from './model/deleteAllData';
+export {DeleteAllDataRow} from './ui/DeleteAllDataRow';

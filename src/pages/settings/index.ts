@@ -1,0 +1,3 @@
+export {AboutPage} from './ui/AboutPage';
+export {SettingsPage} from './ui/SettingsPage';
+export {ThemePage} from './ui/ThemePage';
