@@ -19,6 +19,10 @@ export function createBrowserKeyValueStore(keyPrefix: string): KeyValueStore {
     getItem: async key => localStorage.getItem(keyPrefix + key),
     setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
     removeItem: async key => localStorage.removeItem(keyPrefix + key),
+    async clear() {
+      const keys = Object.keys(localStorage).filter(key => key.startsWith(keyPrefix));
+      keys.forEach(key => localStorage.removeItem(key));
+    },
   };
 }
 
