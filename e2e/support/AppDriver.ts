@@ -15,7 +15,7 @@ export interface OpenOptions {
 
 /** A Monday. */
 const DEFAULT_TIME = '2027-01-11T09:00';
-const SWIPE_STEP_COUNT = 12;
+const GESTURE_STEP_COUNT = 12;
 
 /** Operates one phone: the preview in one page, and the stand-ins behind it. */
 export class AppDriver {
@@ -169,8 +169,8 @@ export class AppDriver {
     const box = await row.boundingBox();
     const {width} = this.page.viewportSize();
     const session = await this.getCdpSession();
-    for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
-      const x = width * (0.85 - (widthFraction * step) / SWIPE_STEP_COUNT);
+    for (let step = 0; step <= GESTURE_STEP_COUNT; step += 1) {
+      const x = width * (0.85 - (widthFraction * step) / GESTURE_STEP_COUNT);
       await session.send('Input.dispatchTouchEvent', {
         type: step === 0 ? 'touchStart' : 'touchMove',
         touchPoints: [{x, y: box.y + box.height / 2}],
@@ -178,6 +178,24 @@ export class AppDriver {
     }
     if (release)
       await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  }
+
+  /** Spreads two fingers from the center of `target`. */
+  async pinchOut(target: Locator) {
+    const {x, y, width, height} = await target.boundingBox();
+    const session = await this.getCdpSession();
+    for (let step = 0; step <= GESTURE_STEP_COUNT; step += 1) {
+      const distance = 30 + step * 10;
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [-distance, distance].map((offset, id) => ({
+          id,
+          x: x + width / 2 + offset,
+          y: y + height / 2,
+        })),
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   }
 
   async expectAccessible() {

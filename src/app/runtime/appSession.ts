@@ -1,3 +1,4 @@
+import {deleteOrphanFiles} from '../../features/attach-file';
 import {finishDeletions} from '../../features/delete-reminder';
 import {applyTimeZone} from '../../features/reschedule-reminder';
 import {createAlertReconciler} from '../../features/schedule-alerts';
@@ -29,6 +30,7 @@ export async function startAppSession(
   await finishDeletions(services, Number.MAX_SAFE_INTEGER).catch(error =>
     logError('finishDeletions', error),
   );
+  await deleteOrphanFiles(services).catch(error => logError('deleteOrphanFiles', error));
 
   // Separate tasks: alerts read wall-clock values, so a failed zone update does not stop them.
   const timeZoneTask = createCoalescedTask('applyTimeZone', () => applyTimeZone(services));

@@ -1,3 +1,4 @@
 export * from './api/attachmentFiles';
 export * from './api/attachmentRepository';
 export * from './model/attachment';
+export * from './model/useAttachments';

@@ -1,5 +1,5 @@
 import {insertRows, type SqlExecutor} from '../../../shared/db';
-import type {SqlValue} from '../../../shared/platform';
+import type {SqlValue, StoragePath} from '../../../shared/platform';
 import type {Attachment} from '../model/attachment';
 
 /** `clauses` is the SQL after `FROM attachments`. */
@@ -18,6 +18,13 @@ export function selectAttachments(
 
 export function listAttachments(executor: SqlExecutor, reminderId: string): Promise<Attachment[]> {
   return selectAttachments(executor, 'WHERE reminder_id = ? ORDER BY rowid', [reminderId]);
+}
+
+export async function listAttachmentPaths(executor: SqlExecutor): Promise<StoragePath[]> {
+  const rows = await executor.query<{path: StoragePath}>(
+    'SELECT local_uri AS path FROM attachments',
+  );
+  return rows.map(row => row.path);
 }
 
 export function insertAttachments(executor: SqlExecutor, attachments: readonly Attachment[]) {

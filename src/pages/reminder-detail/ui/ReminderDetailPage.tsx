@@ -13,6 +13,7 @@ import {
   ScrollScreen,
   useHaptics,
 } from '../../../shared/ui';
+import {SavedAttachmentsSection} from '../../../widgets/attachments';
 import {CompletionList} from './CompletionList';
 import {NotesSection} from './NotesSection';
 import {ScheduleRows} from './ScheduleRows';
@@ -86,6 +87,7 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
         />
       )}
       {reminder.notes !== '' && <NotesSection notes={reminder.notes} />}
+      <SavedAttachmentsSection reminderId={reminder.id} />
       {reminder.repeatRule && <CompletionList reminderId={reminder.id} />}
     </ScrollScreen>
   );

@@ -7,10 +7,12 @@ import {
   validateDraft,
   type ReminderDraft,
 } from '../../../entities/reminder';
+import {useDraftAttachments} from '../../../features/attach-file';
 import {createReminder, editReminder} from '../../../features/save-reminder';
 import {strings} from '../../../shared/locale';
 import {useServices} from '../../../shared/services';
 import {AppButton, ConfirmDialog, ScreenHeader, ScrollScreen, useHaptics} from '../../../shared/ui';
+import {DraftAttachmentsSection} from '../../../widgets/attachments';
 import {useDiscardGuard} from '../model/useDiscardGuard';
 import {AlertFields} from './AlertFields';
 import {DueFields} from './DueFields';
@@ -36,10 +38,12 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
   const [draft, setDraft] = useState({...savedDraft, ...prefilledFields});
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
   const isSaveStarted = useRef(false);
+  const draftAttachments = useDraftAttachments(reminderId);
+  const {addedAttachments, removedAttachments, isImporting} = draftAttachments;
 
   const changes = getDraftChanges(savedDraft, draft);
   const errors = validateDraft(isNew ? draft : changes);
-  const hasChanges = Object.keys(changes).length > 0;
+  const hasChanges = Object.keys(changes).length > 0 || draftAttachments.hasChanges || isImporting;
   const discardGuard = useDiscardGuard(hasChanges && status !== 'saved');
   const updateDraft = (fields: Partial<ReminderDraft>) =>
     setDraft(currentDraft => ({...currentDraft, ...fields}));
@@ -61,8 +65,12 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
     if (isSaveStarted.current) return;
     isSaveStarted.current = true;
     try {
-      if (isNew) await createReminder(services, draft);
-      else await editReminder(services, {reminderId, initialDraft: savedDraft, draft});
+      if (isNew) {
+        await createReminder(services, draft, addedAttachments);
+      } else {
+        const edit = {reminderId, initialDraft: savedDraft, draft};
+        await editReminder(services, {...edit, addedAttachments, removedAttachments});
+      }
       Keyboard.dismiss();
       setStatus('saved');
     } catch (error) {
@@ -83,7 +91,12 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
           title={isNew ? text.newTitle : text.editTitle}
           onCancel={() => navigation.goBack()}
           trailing={
-            <AppButton isCompact label={strings.common.save} onPress={() => void saveDraft()} />
+            <AppButton
+              isCompact
+              isDisabled={isImporting}
+              label={strings.common.save}
+              onPress={() => void saveDraft()}
+            />
           }
         />
       }
@@ -103,6 +116,7 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
           onChange={timing => updateDraft({timing})}
         />
       </View>
+      <DraftAttachmentsSection draft={draftAttachments} />
       <ConfirmDialog
         isDanger
         isVisible={discardGuard.isPromptVisible}

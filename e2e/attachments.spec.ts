@@ -1,0 +1,292 @@
+import type {Page} from '@playwright/test';
+import {expect, test, type AppDriver} from './support';
+import {
+  createSparseFile,
+  deleteStoredFiles,
+  openAttachmentMenu,
+  openDetailWithFiles,
+  VIDEO_PATH,
+} from './support/attachments';
+
+const AUDIO_NAME = 'what-to-bring.wav';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
+
+const listPausedStates = (page: Page) =>
+  page.locator('video').evaluateAll(videos => videos.map(video => video.paused));
+
+const getPlaybackSeconds = (page: Page) =>
+  page.locator('video').evaluate(video => video.currentTime);
+
+async function openNewReminder(app: AppDriver) {
+  await app.open();
+  await getButton(app.page, 'Add reminder').click();
+  await app.page.getByRole('textbox', {name: 'Title'}).fill('Plan the route');
+}
+
+async function attachVideo(app: AppDriver, path = VIDEO_PATH) {
+  await app.pickFile(await openAttachmentMenu(app.page, 'Video file'), path);
+}
+
+async function removeFile(page: Page, fileName: string) {
+  await getButton(page, `Remove ${fileName}`).last().click();
+  await getButton(page, 'Remove').click();
+}
+
+test.describe('editor', () => {
+  test('check 6, attachment limit: a 150 MB video is refused with its size', async ({
+    app,
+    page,
+  }) => {
+    await openNewReminder(app);
+
+    await attachVideo(app, createSparseFile('holiday.mp4', 150_000_000));
+
+    await expect(page.getByRole('alert')).toHaveText(
+      '“holiday.mp4” is 150 MB. Choose a file of 100 MB or less.',
+    );
+    expect(await app.listStoredFiles()).toEqual([]);
+  });
+
+  test('a picked video is saved, and plays after a restart', async ({app, page}) => {
+    await openNewReminder(app);
+    await attachVideo(app);
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('button', {name: /^Plan the route/})).toBeVisible();
+    await app.reload();
+
+    await page.getByRole('button', {name: /^Plan the route/}).click();
+    await getButton(page, 'Play route.webm').click();
+
+    await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(0.5);
+  });
+
+  test('cancelling the picker leaves the draft as it was', async ({app, page}) => {
+    await openNewReminder(app);
+
+    await app.cancelFilePicker(await openAttachmentMenu(page, 'Image file'));
+
+    await expect(getButton(page, 'Save')).toBeEnabled();
+    await expect(page.getByText('0 of 10')).toBeVisible();
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+
+  test('a full disk is reported, and the draft is kept', async ({app, page}) => {
+    await openNewReminder(app);
+    await app.fillDisk();
+
+    await attachVideo(app);
+
+    await expect(page.getByRole('alert')).toContainText('not enough space for “route.webm”');
+    await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue('Plan the route');
+  });
+
+  test('Save waits for a file that is being added', async ({app, page}) => {
+    await openNewReminder(app);
+    const menuItem = await openAttachmentMenu(page, 'Video file');
+
+    await Promise.all([page.waitForEvent('filechooser'), menuItem.click()]);
+
+    await expect(page.getByText('Adding the file…')).toBeVisible();
+    await expect(getButton(page, 'Save')).toBeDisabled();
+  });
+
+  test('a failed save keeps the file for the next attempt', async ({app, page}) => {
+    await openNewReminder(app);
+    await attachVideo(app);
+    await app.failNextWrite();
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toBeVisible();
+
+    await getButton(page, 'Save').click();
+
+    await page.getByRole('button', {name: /^Plan the route/}).click();
+    await expect(getButton(page, 'Play route.webm')).toBeVisible();
+    expect(await app.listStoredFiles()).toHaveLength(1);
+  });
+
+  test('discarding deletes the added file, and keeps the removed one', async ({app, page}) => {
+    await openDetailWithFiles(app, ['sunset.png']);
+    const savedFiles = await app.listStoredFiles();
+    await getButton(page, 'Edit').click();
+    await attachVideo(app);
+    await removeFile(page, 'sunset.png');
+
+    await getButton(page, 'Cancel').click();
+    await getButton(page, 'Discard').click();
+
+    await expect.poll(() => app.listStoredFiles()).toEqual(savedFiles);
+  });
+
+  test('saving deletes a removed file', async ({app, page}) => {
+    await openDetailWithFiles(app, ['sunset.png']);
+    await getButton(page, 'Edit').click();
+    await removeFile(page, 'sunset.png');
+
+    await getButton(page, 'Save').click();
+
+    await expect.poll(() => app.listStoredFiles()).toEqual([]);
+  });
+
+  test('an eleventh file cannot be added', async ({app, page}) => {
+    await openDetailWithFiles(app, Array(9).fill('meter.png'));
+    await getButton(page, 'Edit').click();
+
+    await attachVideo(app);
+
+    await expect(page.getByText('A reminder holds up to 10 files')).toBeVisible();
+    await expect(getButton(page, 'Add photo, audio or video')).toBeHidden();
+  });
+});
+
+test.describe('playback', () => {
+  test('check 7, attachment playback: the audio plays', async ({app, page}) => {
+    await openDetailWithFiles(app, [AUDIO_NAME]);
+
+    await getButton(page, `Play ${AUDIO_NAME}`).click();
+
+    await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(1);
+    await expect(page.getByRole('slider')).toContainText(/0:(0[1-9]|[1-3]\d) \/ 0:36/);
+  });
+
+  test('a tap on the bar seeks', async ({app, page}) => {
+    await openDetailWithFiles(app, [AUDIO_NAME]);
+    await getButton(page, `Play ${AUDIO_NAME}`).click();
+    await getButton(page, `Pause ${AUDIO_NAME}`).click();
+
+    await page.getByRole('slider').tap();
+
+    await expect.poll(() => getPlaybackSeconds(page)).toBeCloseTo(18, 0);
+  });
+
+  test('a video plays again from the start after its end', async ({app, page}) => {
+    await openDetailWithFiles(app, ['route.webm']);
+    await getButton(page, 'Play route.webm').click();
+    await expect(page.getByRole('slider')).toContainText('0:08 / 0:08', {timeout: 30_000});
+
+    await page.getByRole('dialog').getByRole('button', {name: 'Play route.webm'}).click();
+
+    await expect(page.getByRole('slider')).toContainText(/0:0[1-6] \/ 0:08/);
+  });
+
+  test('starting a file pauses the one that was playing', async ({app, page}) => {
+    await openDetailWithFiles(app, [AUDIO_NAME, 'route.webm']);
+    await getButton(page, `Play ${AUDIO_NAME}`).click();
+
+    await getButton(page, 'Play route.webm').click();
+
+    await expect.poll(() => listPausedStates(page)).toEqual([true, false]);
+  });
+
+  test('leaving the screen stops the audio', async ({app, page}) => {
+    await openDetailWithFiles(app, [AUDIO_NAME]);
+    await getButton(page, `Play ${AUDIO_NAME}`).click();
+
+    await getButton(page, 'Edit').click();
+
+    await expect.poll(() => listPausedStates(page)).toEqual([true]);
+  });
+
+  test('leaving the app stops the audio', async ({app, page}) => {
+    await openDetailWithFiles(app, [AUDIO_NAME]);
+    await getButton(page, `Play ${AUDIO_NAME}`).click();
+
+    await app.returnToForeground();
+
+    await expect.poll(() => listPausedStates(page)).toEqual([true]);
+  });
+});
+
+test.describe('viewer', () => {
+  async function openImage(app: AppDriver) {
+    await openDetailWithFiles(app, ['sunset.png', 'meter.png']);
+    await getButton(app.page, 'View sunset.png').click();
+    return app.page.getByRole('dialog').getByRole('img', {name: 'sunset.png'});
+  }
+
+  test('Zoom in doubles the image', async ({app, page}) => {
+    const image = await openImage(app);
+
+    await getButton(page, 'Zoom in').click();
+
+    await expect.poll(async () => (await image.boundingBox()).width).toBe(780);
+  });
+
+  test('a pinch enlarges the image', async ({app}) => {
+    const image = await openImage(app);
+
+    await app.pinchOut(image);
+
+    await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(600);
+  });
+
+  test('Next shows the following file', async ({app, page}) => {
+    await openImage(app);
+
+    await getButton(page, 'Next file').click();
+
+    await expect(page.getByRole('dialog')).toContainText('meter.png');
+  });
+
+  test('Back closes the viewer', async ({app, page}) => {
+    const image = await openImage(app);
+    await expect(image).toBeVisible();
+
+    await app.pressBack();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+});
+
+test.describe('detail', () => {
+  test('a confirmed removal deletes the file', async ({app, page}) => {
+    await openDetailWithFiles(app, ['sunset.png']);
+
+    await removeFile(page, 'sunset.png');
+
+    await expect(getButton(page, 'View sunset.png')).toBeHidden();
+    await expect.poll(() => app.listStoredFiles()).toEqual([]);
+  });
+
+  test('a failed removal is reported, and keeps the file', async ({app, page}) => {
+    await openDetailWithFiles(app, ['sunset.png']);
+    await app.failNextWrite({pattern: /DELETE FROM attachments/});
+
+    await removeFile(page, 'sunset.png');
+
+    await expect(page.getByRole('alert')).toContainText('could not be removed');
+    expect(await app.listStoredFiles()).toHaveLength(1);
+  });
+
+  test('a missing file says so, and can be removed', async ({app, page}) => {
+    await openDetailWithFiles(app, ['sunset.png']);
+    await deleteStoredFiles(app);
+    await expect(page.getByText('File is missing')).toBeVisible();
+
+    await removeFile(page, 'sunset.png');
+
+    await expect(page.getByText('sunset.png')).toBeHidden();
+  });
+
+  test('an unplayable audio file says so', async ({app, page}) => {
+    await openDetailWithFiles(app, ['damaged.mp3']);
+
+    await getButton(page, 'Play damaged.mp3').click();
+
+    await expect(page.getByText('Can’t be played')).toBeVisible();
+  });
+
+  test('an unplayable video says so in the viewer', async ({app, page}) => {
+    await openDetailWithFiles(app, ['damaged.mp4']);
+
+    await getButton(page, 'Play damaged.mp4').click();
+
+    await expect(page.getByRole('dialog')).toContainText('Can’t be played');
+  });
+
+  test('a damaged image says so', async ({app, page}) => {
+    await openDetailWithFiles(app, ['damaged.png']);
+
+    await expect(page.getByText('Can’t be shown')).toBeVisible();
+  });
+});

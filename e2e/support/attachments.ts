@@ -1,0 +1,31 @@
+import {truncateSync, writeFileSync} from 'node:fs';
+import {test, type Page} from '@playwright/test';
+import type {SampleFileName} from '../../dev/sampleData/sampleFiles';
+import type {AppDriver} from './AppDriver';
+
+export const VIDEO_PATH = 'dev/sampleData/route.webm';
+
+/** Returns the path of a sparse file, which takes no disk space. */
+export function createSparseFile(fileName: string, sizeBytes: number): string {
+  const path = test.info().outputPath(fileName);
+  writeFileSync(path, '');
+  truncateSync(path, sizeBytes);
+  return path;
+}
+
+/** Opens the editor's attachment menu, and returns its item named `name`. */
+export async function openAttachmentMenu(page: Page, name: string) {
+  await page.getByRole('button', {name: 'Add photo, audio or video'}).click();
+  return page.getByRole('button', {name});
+}
+
+/** Deletes the stored files behind the app's back. */
+export async function deleteStoredFiles(app: AppDriver) {
+  await app.page.evaluate(() => window.preview.platform.fileStore.deletePath('attachments'));
+  await app.returnToForeground();
+}
+
+export async function openDetailWithFiles(app: AppDriver, attachments: SampleFileName[]) {
+  await app.open({reminders: [{title: 'Renew passport', attachments}]});
+  await app.page.getByRole('button', {name: /^Renew passport/}).click();
+}

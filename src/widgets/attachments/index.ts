@@ -1,0 +1,2 @@
+export {DraftAttachmentsSection} from './ui/DraftAttachmentsSection';
+export {SavedAttachmentsSection} from './ui/SavedAttachmentsSection';

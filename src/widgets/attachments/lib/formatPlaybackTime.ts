@@ -1,0 +1,9 @@
+const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** Returns `m:ss`, or `h:mm:ss` from one hour. */
+export function formatPlaybackTime(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padToTwoDigits(Math.floor(totalSeconds) % 60);
+  return hours > 0 ? `${hours}:${padToTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
