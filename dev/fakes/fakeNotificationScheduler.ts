@@ -7,6 +7,7 @@ import type {
   NotificationScheduler,
   NotificationSystemStatus,
 } from '../../src/shared/platform';
+import {createFakeTriggerStore, type OperatingSystem} from './fakeTriggerStore';
 
 /** What the operating system stores. It is JSON-serializable, and outlives the app's process. */
 export interface FakeSchedulerState {
@@ -35,6 +36,20 @@ export interface FakeNotificationScheduler extends NotificationScheduler {
   /** Sends any event to the app's handler, such as a duplicate. */
   emitEvent(event: NotificationEvent): Promise<void>;
   removeEventHandler(): void;
+  /** Every notification that was shown, in order. */
+  deliveries: {request: NotificationRequest; deliveredAt: number}[];
+  /** The default is Android. */
+  setOperatingSystem(operatingSystem: OperatingSystem): void;
+  /** iOS reports a delivery only to an app in the foreground. */
+  setAppInForeground(isInForeground: boolean): void;
+  /** `launch` starts the app's process for an event that arrives while no handler is set. */
+  setAppLauncher(launch: () => void): void;
+  /** Android: cancels the alarms, leaves their triggers listed, and clears the notifications. */
+  forceStop(): void;
+  /** Android sets the stored triggers again, and the missed ones fire. */
+  reboot(): void;
+  /** An iOS trigger keeps its wall-clock time, and an Android trigger keeps its instant. */
+  changeTimeZone(previousZone: string, timeZone: string): void;
 }
 
 const INITIAL_STATE: FakeSchedulerState = {
@@ -47,6 +62,8 @@ const INITIAL_STATE: FakeSchedulerState = {
   scheduled: [],
   displayed: [],
 };
+
+const ANDROID_DISPLAYED_LIMIT = 50;
 
 const omitIds = (requests: NotificationRequest[], ids: readonly string[]) =>
   requests.filter(request => !ids.includes(request.id));
@@ -63,41 +80,45 @@ export function createFakeNotificationScheduler(
   let promptResponse: NotificationPermission = 'granted';
   let launchNotification: DisplayedNotification | null = null;
   let eventHandler: ((event: NotificationEvent) => Promise<void>) | undefined;
-  let cancelDeliveryTimer: (() => void) | undefined;
+  let launchApp: (() => void) | undefined;
+  let operatingSystem: OperatingSystem = 'android';
+  let isAppInForeground = false;
+  /** Android applies store writes in any order, until a later read shows them. */
+  const unsettledCancellations = new Set<string>();
+  const deliveries: FakeNotificationScheduler['deliveries'] = [];
+  const triggerStore = createFakeTriggerStore(clock, state.scheduled, deliverRequest);
 
-  function updateState(changes: Partial<FakeSchedulerState>) {
-    state = {...state, ...changes};
-    startDeliveryTimer();
+  const allowsExactAlarms = () => state.systemStatus.exactAlarms !== 'restricted';
+
+  function updateState(changes: Partial<FakeSchedulerState> = {}) {
+    state = {...state, ...changes, scheduled: triggerStore.list()};
     listeners.forEach(listener => listener());
   }
 
-  function startDeliveryTimer() {
-    cancelDeliveryTimer?.();
-    const [nextRequest] = state.scheduled;
-    cancelDeliveryTimer =
-      nextRequest &&
-      clock.startTimer(
-        () => deliverRequest(nextRequest),
-        nextRequest.fireAt - clock.getTimestamp(),
-      );
-  }
-
   function deliverRequest(request: NotificationRequest) {
-    updateState({scheduled: omitIds(state.scheduled, [request.id])});
-    if (state.systemStatus.permission !== 'granted') return;
-    updateState({displayed: [...omitIds(state.displayed, [request.id]), request]});
+    const {permission, channel} = state.systemStatus;
+    const otherDisplayed = omitIds(state.displayed, [request.id]);
+    const isOverLimit =
+      operatingSystem === 'android' && otherDisplayed.length >= ANDROID_DISPLAYED_LIMIT;
+    if (permission !== 'granted' || channel === 'restricted' || isOverLimit) return updateState();
+
+    deliveries.push({request, deliveredAt: clock.getTimestamp()});
+    updateState({displayed: [...otherDisplayed, request]});
+    if (operatingSystem === 'ios' && !isAppInForeground) return;
     void emitEvent({type: 'delivered', notification: toDisplayedNotification(request)});
   }
 
   async function emitEvent(event: NotificationEvent) {
+    if (!eventHandler) launchApp?.();
     await eventHandler?.(event);
   }
 
   function setSystemStatus(changes: Partial<NotificationSystemStatus>) {
+    const allowedExactAlarms = allowsExactAlarms();
     updateState({systemStatus: {...state.systemStatus, ...changes}});
+    if (allowedExactAlarms && !allowsExactAlarms()) triggerStore.loseExactAlarms();
+    if (!allowedExactAlarms && allowsExactAlarms()) triggerStore.restoreAlarms(true);
   }
-
-  startDeliveryTimer();
 
   return {
     getSystemStatus: async () => state.systemStatus,
@@ -116,13 +137,22 @@ export function createFakeNotificationScheduler(
       if (request.fireAt <= clock.getTimestamp()) {
         throw new Error(`fireAt=${request.fireAt} must be after now=${clock.getTimestamp()}`);
       }
-      const scheduled = [...omitIds(state.scheduled, [request.id]), request];
-      updateState({scheduled: scheduled.sort((a, b) => a.fireAt - b.fireAt)});
+      if (operatingSystem === 'ios' && state.systemStatus.permission !== 'granted') {
+        throw new Error(`Notifications are not authorized: id=${request.id}`);
+      }
+      if (operatingSystem === 'android' && unsettledCancellations.has(request.id)) return;
+      triggerStore.add(request, operatingSystem, allowsExactAlarms());
+      updateState();
     },
-    listScheduled: async () => [...state.scheduled],
+    async listScheduled() {
+      unsettledCancellations.clear();
+      return [...state.scheduled];
+    },
     async cancelScheduled(ids) {
       calls.push({method: 'cancelScheduled', argument: ids});
-      updateState({scheduled: omitIds(state.scheduled, ids)});
+      ids.forEach(id => unsettledCancellations.add(id));
+      triggerStore.remove(ids);
+      updateState();
     },
     listDisplayed: async () => state.displayed.map(toDisplayedNotification),
     async cancelDisplayed(ids) {
@@ -160,6 +190,30 @@ export function createFakeNotificationScheduler(
     emitEvent,
     removeEventHandler() {
       eventHandler = undefined;
+      isAppInForeground = false;
+    },
+    deliveries,
+    setOperatingSystem(value) {
+      operatingSystem = value;
+    },
+    setAppInForeground(value) {
+      isAppInForeground = value;
+    },
+    setAppLauncher(launch) {
+      launchApp = launch;
+    },
+    forceStop() {
+      if (operatingSystem === 'ios') return;
+      triggerStore.loseAllAlarms();
+      updateState({displayed: []});
+    },
+    reboot() {
+      if (operatingSystem === 'ios') return;
+      triggerStore.restoreAlarms(allowsExactAlarms());
+      updateState({displayed: []});
+    },
+    changeTimeZone(previousZone, timeZone) {
+      if (operatingSystem === 'ios') triggerStore.moveToTimeZone(previousZone, timeZone);
     },
   };
 }

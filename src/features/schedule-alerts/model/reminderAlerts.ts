@@ -1,9 +1,15 @@
-import {findOpenOccurrence, getNextRuleDate, getOccurrenceKey} from '../../../entities/reminder';
+import {
+  findOpenOccurrence,
+  getNextRuleDate,
+  getOccurrenceKey,
+  isRepeating,
+  type Schedule,
+} from '../../../entities/reminder';
 import type {DisplayedNotification} from '../../../shared/platform';
-import {addDays, MINUTE_MS, type LocalDate} from '../../../shared/time';
+import {addDays, MINUTE_MS} from '../../../shared/time';
 import type {AlertContext, AlertKind, AlertSource, ReminderAlert} from './alert';
 
-export const FOLLOW_UPS_PER_OCCURRENCE = 12;
+const FOLLOW_UPS_PER_OCCURRENCE = 12;
 
 /** `first`: the due alert of each occurrence, and the snoozed alert. */
 export type AlertSeries = 'first' | 'early' | 'followUp';
@@ -14,27 +20,27 @@ interface Occurrence {
   alertAt: number;
 }
 
-function getOccurrence(reminder: AlertSource, date: LocalDate, context: AlertContext): Occurrence {
-  const time = reminder.dueLocalTime ?? context.defaultAlertTime;
-  return {key: date, alertAt: context.convertWallClock({date, time})};
+function getOccurrence(schedule: Schedule, context: AlertContext): Occurrence | null {
+  const {dueAt, dueLocalDate: date, dueLocalTime} = schedule;
+  if (dueAt === null) return null;
+  const time = dueLocalTime ?? context.defaultAlertTime;
+  const alertAt = date === null ? dueAt : context.convertWallClock({date, time});
+  return {key: getOccurrenceKey(schedule), alertAt};
 }
 
-/** Yields the current occurrence, then a repeat's occurrences after `afterDate`, without end. */
-function* iterateOccurrences(
-  reminder: AlertSource,
-  afterDate: LocalDate,
-  context: AlertContext,
-): Generator<Occurrence> {
-  const {dueAt, dueLocalDate, repeatRule} = reminder;
-  if (dueLocalDate === null) {
-    if (dueAt !== null) yield {key: getOccurrenceKey(reminder), alertAt: dueAt};
-    return;
-  }
-  yield getOccurrence(reminder, dueLocalDate, context);
-  let date = afterDate > dueLocalDate ? afterDate : dueLocalDate;
-  while (repeatRule !== null) {
-    date = getNextRuleDate(repeatRule, dueLocalDate, date);
-    yield getOccurrence(reminder, date, context);
+/** Yields the open occurrences from yesterday on, since yesterday's can have follow-ups today. */
+function* iterateOccurrences(reminder: AlertSource, context: AlertContext): Generator<Occurrence> {
+  const yesterday = addDays(context.today, -1);
+  const isRecent = reminder.dueLocalDate === null || reminder.dueLocalDate >= yesterday;
+  const current = isRecent && getOccurrence(reminder, context);
+  if (current) yield current;
+  if (!isRepeating(reminder)) return;
+
+  const time = reminder.dueLocalTime ?? context.defaultAlertTime;
+  let date = isRecent ? reminder.dueLocalDate : addDays(yesterday, -1);
+  for (;;) {
+    date = getNextRuleDate(reminder.repeatRule, reminder.dueLocalDate, date);
+    yield {key: date, alertAt: context.convertWallClock({date, time})};
   }
 }
 
@@ -84,14 +90,15 @@ function buildSnoozeAlert(reminder: AlertSource, occurrence: Occurrence, snoozed
   return buildAlert(reminder, occurrence, 'snooze', snoozedUntil - occurrence.alertAt);
 }
 
-/** A snooze is for the latest occurrence that is due by its end, or else for the current one. */
+/** A snooze is for the latest recent occurrence that is due by its end, else the current one. */
 function findSnoozeAlert(reminder: AlertSource, context: AlertContext): ReminderAlert | null {
   const {snoozedUntil} = reminder;
   if (snoozedUntil === null || snoozedUntil <= context.now) return null;
-  let snoozedOccurrence: Occurrence | null = null;
-  for (const occurrence of iterateOccurrences(reminder, addDays(context.today, -366), context)) {
+  let snoozedOccurrence = getOccurrence(reminder, context);
+  for (const occurrence of iterateOccurrences(reminder, context)) {
+    // The due alert at that same time takes the snooze's place.
     if (occurrence.alertAt === snoozedUntil) return null;
-    if (snoozedOccurrence && occurrence.alertAt > snoozedUntil) break;
+    if (occurrence.alertAt > snoozedUntil) break;
     snoozedOccurrence = occurrence;
   }
   return snoozedOccurrence && buildSnoozeAlert(reminder, snoozedOccurrence, snoozedUntil);
@@ -105,8 +112,7 @@ export function* iterateFutureAlerts(
 ): Generator<ReminderAlert, void> {
   if (listOffsetsMs(reminder, series).length === 0) return;
   let snoozeAlert = series === 'first' ? findSnoozeAlert(reminder, context) : null;
-  // Yesterday's occurrence can still have follow-ups today.
-  for (const occurrence of iterateOccurrences(reminder, addDays(context.today, -2), context)) {
+  for (const occurrence of iterateOccurrences(reminder, context)) {
     for (const alert of buildOccurrenceAlerts(reminder, occurrence, series)) {
       if (alert.fireAt <= context.now || context.deliveredIds.has(alert.id)) continue;
       if (snoozeAlert && snoozeAlert.fireAt < alert.fireAt) {
@@ -126,11 +132,8 @@ export function findOpenAlert(
   context: AlertContext,
 ): ReminderAlert | null {
   const schedule = target && findOpenOccurrence(reminder, target.occurrenceKey, context.timeZone);
-  if (!schedule || schedule.dueAt === null) return null;
-  const occurrence =
-    schedule.dueLocalDate === null
-      ? {key: getOccurrenceKey(schedule), alertAt: schedule.dueAt}
-      : getOccurrence(reminder, schedule.dueLocalDate, context);
+  const occurrence = schedule && getOccurrence(schedule, context);
+  if (!occurrence) return null;
   const alerts = (['first', 'early', 'followUp'] as const).flatMap(series =>
     buildOccurrenceAlerts(reminder, occurrence, series),
   );

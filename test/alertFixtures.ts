@@ -1,7 +1,7 @@
-import {createTestDevice, type TestDevice} from '../../../../test/createTestDevice';
-import type {TestPlatformOptions} from '../../../../test/createTestPlatform';
-import {EMPTY_TIMING, type ReminderDraft, type Timing} from '../../../entities/reminder';
-import {createReminder} from '../../save-reminder';
+import {createTestDevice, type TestDevice} from './createTestDevice';
+import type {TestPlatformOptions} from './createTestPlatform';
+import {EMPTY_TIMING, type ReminderDraft, type Timing} from '../src/entities/reminder';
+import {createReminder} from '../src/features/save-reminder';
 
 export const DAILY = {kind: 'daily'} as const;
 
@@ -39,3 +39,10 @@ export const getDisplayed = (device: TestDevice) =>
   device.platform.notificationScheduler.getState().displayed;
 export const listScheduledTimes = (device: TestDevice) =>
   getScheduled(device).map(request => formatUtc(request.fireAt));
+export const listDeliveryTimes = (device: TestDevice) =>
+  device.platform.notificationScheduler.deliveries.map(({deliveredAt}) => formatUtc(deliveredAt));
+
+export async function advanceTo(device: TestDevice, dateTime: string) {
+  await device.platform.clock.advanceTo(parseUtc(dateTime));
+  await device.session.waitForIdle();
+}
