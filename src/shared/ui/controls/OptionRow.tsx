@@ -52,7 +52,7 @@ export function OptionRow({
       {onPress ? (
         <SpringPressable
           {...pressableProps}
-          aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+          aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
           disabled={isDisabled}
           onPress={() => onPress()}
           pressedScale={0.99}
