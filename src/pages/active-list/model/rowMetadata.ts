@@ -35,13 +35,7 @@ export function buildRowMetadata(
   const {dueAt, repeatRule, attachmentCount, snoozedUntil, isReadOnly} = reminder;
   const entries: MetadataEntry[] = [];
   if (dueAt !== null) {
-    const due = formatRowDue(reminder, group, displayTime);
-    const isDanger = group === 'overdue';
-    entries.push({
-      text: due,
-      spokenText: isDanger ? `${text.groups.overdue}, ${due}` : due,
-      isDanger,
-    });
+    entries.push({text: formatRowDue(reminder, group, displayTime), isDanger: group === 'overdue'});
   }
   if (repeatRule) entries.push({icon: 'repeat', text: formatRepeatLabel(repeatRule, displayTime)});
   if (attachmentCount > 0) {
@@ -52,6 +46,6 @@ export function buildRowMetadata(
     const snoozeEnd = formatSnoozeEnd(snoozedUntil, displayTime);
     entries.push({icon: 'alarm', text: text.snoozedUntil(snoozeEnd)});
   }
-  if (isReadOnly) entries.push({text: text.readOnly});
+  if (isReadOnly) entries.push({icon: 'eye', text: text.readOnly});
   return entries;
 }

@@ -44,6 +44,7 @@ export function RowContent({
     ...metadata.map(entry => entry.spokenText ?? entry.text),
     notesExcerpt,
     SYNC_LABELS[syncState],
+    group === 'overdue' && strings.activeList.groups.overdue,
   ];
 
   return (
