@@ -106,8 +106,8 @@ test('saves an early alert', async ({app, page}) => {
   await getTitleField(page).fill('Dentist');
   await chooseOption(page, 'Tomorrow');
   await page.getByRole('button', {name: /^Early alert/}).click();
-  await chooseOption(page, '1 h before');
-  await expect(page.getByRole('button', {name: 'Early alert, 1 h before'})).toBeVisible();
+  await chooseOption(page, '1 hour before');
+  await expect(page.getByRole('button', {name: 'Early alert, 1 hour before'})).toBeVisible();
 
   await pressButton(page, 'Save');
 

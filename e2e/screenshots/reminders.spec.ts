@@ -121,3 +121,14 @@ test('detail of a deleted reminder', async ({app, page}) => {
   );
   await captureScreen(app, 'detail-missing');
 });
+
+test('database that cannot be opened', async ({app, page}) => {
+  await app.open();
+  await page.evaluate(async () => {
+    const {services} = await window.preview.runtime.getSession();
+    await services.database.execute('PRAGMA user_version = 999');
+  });
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'start-failed');
+});

@@ -13,6 +13,7 @@ interface RepeatFieldsProps {
   onChange: (timing: Timing) => void;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
 const SHORTEST_MONTH_DAYS = 28;
 const KINDS: {value: RepeatRule['kind'] | null; label: string}[] = [
   {value: null, label: strings.editor.none},
@@ -34,7 +35,9 @@ export function RepeatFields({timing, error, onChange}: RepeatFieldsProps) {
   }
 
   function formatPreview(validRule: RepeatRule, firstDate: string): string {
-    const dates = listPreviewDates(validRule, firstDate).map(next => formatter.formatDate(next));
+    const dates = listPreviewDates(validRule, firstDate).map(next =>
+      formatter.formatDate(next).replaceAll(' ', NO_BREAK_SPACE),
+    );
     const isLateInMonth =
       validRule.kind === 'monthly' && validRule.dayOfMonth > SHORTEST_MONTH_DAYS;
     return text.nextDates(dates.join(' · ')) + (isLateInMonth ? `\n${text.shorterMonths}` : '');

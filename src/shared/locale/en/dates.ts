@@ -5,6 +5,6 @@ export const dates = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   minutes: (count: number) => `${count} min`,
-  hours: (count: number) => `${count} h`,
+  hours: (count: number) => formatCount(count, 'hour'),
   days: (count: number) => formatCount(count, 'day'),
 };

@@ -16,7 +16,7 @@ export const reminder = {
     monthlyOn: (dayOfMonth: number) => `Monthly on the ${formatOrdinal(dayOfMonth)}`,
     yearlyOn: (date: string) => `Yearly on ${date}`,
   },
-  alertInterval: (duration: string) => `Every ${duration}`,
+  alertInterval: (duration: string) => `Every ${duration.replace(/^1 /, '')}`,
   earlyAlertLead: (duration: string) => `${duration} before`,
   missing: {
     title: 'This reminder is gone',
