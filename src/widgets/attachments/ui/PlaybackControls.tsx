@@ -106,6 +106,6 @@ function SeekBar({file, playback}: PlaybackControlsProps) {
 const useStyles = createThemedStyles(({colors}) => ({
   controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   slider: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: spacing.xs},
-  track: {height: 6, backgroundColor: colors.strokeMuted},
+  track: {height: 6, backgroundColor: colors.fillStrong},
   elapsed: {height: '100%', backgroundColor: colors.foreground},
 }));
