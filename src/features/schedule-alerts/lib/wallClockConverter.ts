@@ -1,6 +1,7 @@
 import {DAY_MS, toLocalDateTime, toTimestamp, type LocalDateTime} from '../../../shared/time';
 
-const WEEK_MS = 7 * DAY_MS;
+/** The distances between offset lookups, coarsest first. */
+const LOOKUP_STEPS_MS = [7 * DAY_MS, DAY_MS];
 
 function parseAsUtc({date, time}: LocalDateTime): number {
   return Date.parse(`${date}T${time}:00Z`);
@@ -11,21 +12,24 @@ function parseAsUtc({date, time}: LocalDateTime): number {
  * looks up one offset per week, and calls `toTimestamp` only near a change of offset.
  */
 export function createWallClockConverter(timeZone: string): (value: LocalDateTime) => number {
-  const offsetByWeekIndex = new Map<number, number>();
+  const offsetByTimestamp = new Map<number, number>();
 
-  function getOffsetAtWeekStart(weekIndex: number): number {
-    const timestamp = weekIndex * WEEK_MS;
+  function getOffsetMs(timestamp: number): number {
     const offsetMs =
-      offsetByWeekIndex.get(weekIndex) ??
+      offsetByTimestamp.get(timestamp) ??
       parseAsUtc(toLocalDateTime(timestamp, timeZone)) - timestamp;
-    offsetByWeekIndex.set(weekIndex, offsetMs);
+    offsetByTimestamp.set(timestamp, offsetMs);
     return offsetMs;
   }
 
   return value => {
+    // The true instant is less than a day from this one.
     const utcValue = parseAsUtc(value);
-    const offsetBefore = getOffsetAtWeekStart(Math.floor((utcValue - DAY_MS) / WEEK_MS));
-    const offsetAfter = getOffsetAtWeekStart(Math.ceil((utcValue + DAY_MS) / WEEK_MS));
-    return offsetBefore === offsetAfter ? utcValue - offsetBefore : toTimestamp(value, timeZone);
+    for (const stepMs of LOOKUP_STEPS_MS) {
+      const offsetBefore = getOffsetMs(Math.floor((utcValue - DAY_MS) / stepMs) * stepMs);
+      const offsetAfter = getOffsetMs(Math.ceil((utcValue + DAY_MS) / stepMs) * stepMs);
+      if (offsetBefore === offsetAfter) return utcValue - offsetBefore;
+    }
+    return toTimestamp(value, timeZone);
   };
 }
