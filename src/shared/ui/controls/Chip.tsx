@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
   },
   chip: {
     minHeight: 36,
@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: sizes.radius,
     backgroundColor: colors.fillStrong,
   },
-  square: {minHeight: 44, marginHorizontal: 2, paddingHorizontal: 0},
+  square: {minHeight: 44, marginHorizontal: 2, marginVertical: -2, paddingHorizontal: 0},
   selected: {backgroundColor: colors.foreground},
   pressed: {opacity: 0.8},
   label: {flexShrink: 1},

@@ -43,7 +43,11 @@ export function OptionRow({
   isDisabled = false,
   ...pressableProps
 }: OptionRowProps) {
-  const chevron = hasChevron && !onClear && <AppIcon name="chevronRight" size={20} />;
+  const chevron = hasChevron && !onClear && (
+    <View style={styles.chevron}>
+      <AppIcon name="chevronRight" size={20} />
+    </View>
+  );
   const content = (
     <RowContent {...{icon, title, subtitle, value, isDanger}} trailing={trailing ?? chevron} />
   );
@@ -103,7 +107,7 @@ function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowConte
     <>
       {icon && <AppIcon name={icon} color={color} />}
       <View style={styles.texts}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, subtitle !== undefined && styles.labelsWithSubtitle]}>
           <AppText variant="rowTitle" color={color}>
             {title}
           </AppText>
@@ -138,8 +142,9 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
   },
   rowBeforeClear: {paddingEnd: 0},
-  clear: {marginEnd: -2},
-  // A value that needs more than half of the row wraps under the labels.
+  clear: {marginStart: -spacing.sm, marginEnd: -2},
+  chevron: {marginStart: -spacing.sm},
+  // A value that does not fit beside the title wraps under it.
   texts: {
     flex: 1,
     flexDirection: 'row',
@@ -147,7 +152,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  labels: {flexGrow: 1, flexBasis: '45%', gap: 1},
+  labels: {flexGrow: 1, flexShrink: 1, gap: 1},
+  // A long subtitle wraps by itself, and leaves the value beside it.
+  labelsWithSubtitle: {flexBasis: '50%'},
   value: {maxWidth: '100%'},
   disabled: {opacity: 0.4},
 });

@@ -4,8 +4,8 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useRef, useState} from 'react';
-import {Platform, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {Keyboard, Platform, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {strings} from '../../locale';
@@ -54,6 +54,7 @@ function VisibleActionSheet({title, detail, message, actions, onClose}: ActionSh
   const [isModalVisible, setIsModalVisible] = useState(true);
   const closeSheet = () => sheetRef.current?.close();
   const isRadioGroup = actions.some(action => action.isSelected !== undefined);
+  useEffect(() => Keyboard.dismiss(), []);
 
   function finishClosing() {
     const action = chosenAction.current;
