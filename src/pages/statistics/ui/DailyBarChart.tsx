@@ -36,7 +36,7 @@ export function DailyBarChart({days}: {days: DatedCounts[]}) {
 
   return (
     <>
-      <SectionHeading title={title} />
+      <SectionHeading title={title} style={styles.heading} />
       <View accessible role="img" aria-label={summary} style={styles.chart}>
         {columns.map(({completedCount, isToday, label}, index) => (
           <View key={index} style={styles.column}>
@@ -99,6 +99,7 @@ function BlockBar({blockCount, blockPitch, isEmphasized}: BlockBarProps) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  heading: {paddingTop: 28},
   chart: {flexDirection: 'row', alignItems: 'flex-end', minHeight: MAX_BAR_HEIGHT + 40},
   column: {flex: 1, alignItems: 'center', gap: 2},
   bar: {transformOrigin: 'bottom'},

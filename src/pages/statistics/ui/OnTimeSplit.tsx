@@ -42,7 +42,7 @@ export function OnTimeSplit({counts: {completedCount, onTimeCount}}: {counts: Ra
 
   return (
     <>
-      <SectionHeading title={text.title} />
+      <SectionHeading title={text.title} style={styles.heading} />
       <View accessible role="img" aria-label={summary} style={styles.chart}>
         <ChartCanvas height={BLOCK_HEIGHT} renderShapes={renderBlocks} />
         <View style={styles.legend}>
@@ -57,6 +57,7 @@ export function OnTimeSplit({counts: {completedCount, onTimeCount}}: {counts: Ra
 }
 
 const styles = StyleSheet.create({
+  heading: {paddingTop: 28},
   chart: {gap: spacing.sm, paddingTop: spacing.xs},
   legend: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import {G, Line, Rect} from 'react-native-svg';
 import {sizes, useAppTheme} from '../../../shared/theme';
 
-export const PLOT_HEIGHT = 112;
+export const PLOT_HEIGHT = 128;
 export const GRID_PERCENTS = [100, 50, 0];
 
 const PLOT_PADDING = 8;

@@ -32,7 +32,7 @@ export function WeeklyTrendChart({weeks}: {weeks: DatedCounts[]}) {
 
   return (
     <>
-      <SectionHeading title={text.title} />
+      <SectionHeading title={text.title} style={styles.heading} />
       <View accessible style={[styles.spread, styles.readout]}>
         <AppText variant="secondary">{points[selectedIndex]?.name}</AppText>
         <AppText variant="chip">{points[selectedIndex]?.result}</AppText>
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
   },
   readout: {paddingBottom: spacing.sm},
+  heading: {paddingTop: 28},
   chart: {flexDirection: 'row', gap: spacing.sm},
   percentAxis: {height: PLOT_HEIGHT, justifyContent: 'space-between', paddingVertical: 1},
   weekAxis: {paddingTop: spacing.xs},

@@ -97,7 +97,7 @@ export const settings = {
     serverMessage:
       'Your server is disconnected and keeps its tasks. Changes that haven’t synced are lost.',
     confirmationWord: 'DELETE',
-    fieldLabel: (word: string) => `Type ${word} to confirm`,
+    fieldLabel: (word: string) => `Type “${word}” to confirm`,
     done: 'All local data was deleted.',
     failed: 'Some data is still on this phone. Try again.',
   },
