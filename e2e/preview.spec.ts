@@ -49,3 +49,26 @@ test('fails requests in airplane mode', async ({app, page}) => {
 
   expect(eventType).toBe('error');
 });
+
+test.describe('on a wide window', () => {
+  test.use({viewport: {width: 1200, height: 900}});
+
+  test.beforeEach(async ({app: {page}}) => {
+    await page.goto('/');
+    await page.getByRole('button', {name: 'Load sample data'}).click();
+    await expect(page.frameLocator('iframe').getByText('Renew passport')).toBeVisible();
+  });
+
+  test('shows the next alert when the clock moves to it', async ({page}) => {
+    await page.getByRole('button', {name: 'Move the clock to the next alert'}).click();
+
+    const notification = page.frameLocator('iframe').getByRole('region', {name: 'Notification'});
+    await expect(notification.getByRole('button', {name: 'Snooze'})).toBeVisible();
+  });
+
+  test('Reset returns to a fresh install', async ({page}) => {
+    await page.getByRole('button', {name: 'Reset'}).click();
+
+    await expect(page.frameLocator('iframe').getByText('No reminders yet')).toBeVisible();
+  });
+});

@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {App, createAppRuntime} from '../../src/app';
 import {NotificationBanner} from './panel/NotificationBanner';
 import {PreviewPanel} from './panel/PreviewPanel';
+import {applyRequestedReset} from './platform/browserStorage';
 import {createBrowserPlatform} from './platform/createBrowserPlatform';
 import {installPreviewControls} from './previewControls';
 
@@ -29,6 +30,7 @@ export async function startPreview(): Promise<void> {
   document.documentElement.classList.toggle('is-framed', Boolean(panelElement));
 
   await acquireStorageLock();
+  await applyRequestedReset();
   const [platform] = await Promise.all([
     createBrowserPlatform(window.initialDeviceState),
     loadFonts(),

@@ -16,7 +16,7 @@ const PLANT_WEEKDAYS = [1, 3, 5];
 const COMPLETED_TASKS: [string, number, number, LocalTime, string?][] = [
   ['Book plane tickets', 0, 0, '08:12', 'Window seat, one checked bag.'],
   ['Order coffee beans', 0, 0, '07:40'],
-  ['Back up the laptop', 1, 1, '20:15'],
+  ['Back up the laptop', 2, 1, '20:15'],
   ['Take out the recycling', 2, 2, '08:05'],
   ['Buy a birthday card', 2, 2, '12:30'],
   ['Call the garage', 3, 3, '10:05', 'Ask when the new number plate will be ready.'],

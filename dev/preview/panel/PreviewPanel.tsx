@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {NotificationPermission} from '../../../src/shared/platform';
 import {TEST_API_TOKEN, TEST_LOGIN} from '../../server/testLogins';
-import {clearBrowserStorage} from '../platform/browserStorage';
+import {requestReset} from '../platform/browserStorage';
 import type {PreviewControls} from '../previewControls';
 import {useSchedulerState} from './useSchedulerState';
 
@@ -14,26 +14,19 @@ const VISIBLE_ALERT_COUNT = 6;
 function DataSection({controls}: PanelProps) {
   const [isBusy, setIsBusy] = useState(false);
 
-  function runAction(action: () => Promise<void>) {
+  function loadSampleData() {
     setIsBusy(true);
-    void action().finally(() => setIsBusy(false));
-  }
-
-  async function resetDevice() {
-    await clearBrowserStorage();
-    location.reload();
+    void controls.loadSampleData().finally(() => setIsBusy(false));
   }
 
   return (
     <section>
       <h2>Data</h2>
       <div className="button-row">
-        <button disabled={isBusy} onClick={() => runAction(() => controls.loadSampleData())}>
+        <button disabled={isBusy} onClick={loadSampleData}>
           Load sample data
         </button>
-        <button disabled={isBusy} onClick={() => runAction(resetDevice)}>
-          Reset
-        </button>
+        <button onClick={requestReset}>Reset</button>
       </div>
     </section>
   );

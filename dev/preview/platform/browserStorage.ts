@@ -26,8 +26,16 @@ export function createBrowserKeyValueStore(keyPrefix: string): KeyValueStore {
   };
 }
 
-/** Erases everything that the preview has stored, which makes the next load a fresh install. */
-export async function clearBrowserStorage(): Promise<void> {
+const RESET_REQUEST_KEY = 'isResetRequested';
+
+/** Restarts as a fresh install. The next load erases the storage, when nothing writes to it. */
+export function requestReset(): void {
+  writeStoredJson(RESET_REQUEST_KEY, true);
+  location.reload();
+}
+
+export async function applyRequestedReset(): Promise<void> {
+  if (!readStoredJson(RESET_REQUEST_KEY)) return;
   await Promise.all([snapshotStore, journalStore, fileContentStore].map(store => clear(store)));
   localStorage.clear();
 }
