@@ -1,5 +1,6 @@
 import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {AlertCheckPage} from '../../pages/alert-check';
 import {ReminderDetailPage} from '../../pages/reminder-detail';
 import {ReminderEditorPage} from '../../pages/reminder-editor';
 import {AboutPage, ThemePage} from '../../pages/settings';
@@ -9,6 +10,7 @@ export const appStack = createNativeStackNavigator({
   screenOptions: {headerShown: false},
   screens: {
     Tabs: appTabs,
+    AlertCheck: AlertCheckPage,
     Theme: ThemePage,
     About: AboutPage,
     ReminderDetail: ReminderDetailPage,

@@ -4,3 +4,5 @@ export {
   scheduleTestAlert,
   STATUS_DELAY_SECONDS,
 } from './model/statusNotification';
+export * from './model/systemStatus';
+export * from './ui/PermissionBanner';

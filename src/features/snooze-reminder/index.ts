@@ -1,1 +1,2 @@
 export * from './model/snoozeReminder';
+export * from './ui/SnoozeRow';

@@ -1,5 +1,5 @@
 import type {DisplayedNotification, NotificationRequest} from '../../../shared/platform';
-import {MINUTE_MS} from '../../../shared/time';
+import {HOUR_MS, MINUTE_MS} from '../../../shared/time';
 import {getEntryTitle} from '../lib/buildRequest';
 import {compareAlerts, type PlanEntry, type ReminderAlert} from './alert';
 import {isRefillNoticeId} from './planAlerts';
@@ -7,8 +7,10 @@ import {STATUS_NOTIFICATION_ID} from './statusNotification';
 
 /** The system rejects a past time, so a trigger is set at least this far ahead. */
 export const MIN_TRIGGER_DELAY_MS = 2000;
-/** A trigger that is later than this may have lost its alarm. */
-const DELIVERY_TIMEOUT_MS = MINUTE_MS;
+/** An inexact alarm can be this late. A later trigger has lost its alarm. */
+const DELIVERY_TIMEOUT_MS = HOUR_MS;
+/** Applies instead after a start or a permission change, which can both follow a loss of alarms. */
+const DELIVERY_TIMEOUT_AFTER_LOSS_MS = MINUTE_MS;
 /** Android discards new notifications of an app that already shows 50. */
 const MAX_DISPLAYED_COUNT = 40;
 
@@ -38,10 +40,11 @@ export function diffTriggers(input: TriggerDiffInput): {
   const isUndeliveredNotice = ({id, fireAt}: NotificationRequest) =>
     isRefillNoticeId(id) && fireAt <= now && !isForeground;
 
+  const timeoutMs = overwritesAll ? DELIVERY_TIMEOUT_AFTER_LOSS_MS : DELIVERY_TIMEOUT_MS;
   // Overwriting a trigger while the system delivers it would alert twice.
   const isBeingDelivered = (trigger: NotificationRequest | undefined) =>
     trigger !== undefined &&
-    trigger.fireAt > now - DELIVERY_TIMEOUT_MS &&
+    trigger.fireAt > now - timeoutMs &&
     trigger.fireAt <= now + MIN_TRIGGER_DELAY_MS;
 
   function needsWrite(entry: PlanEntry): boolean {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import {PermissionBanner} from '../../../features/schedule-alerts';
 import {parseSearchTerms} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
@@ -39,6 +40,7 @@ export function ActiveListPage() {
         <ReminderList
           items={items}
           terms={terms}
+          header={isSearching ? null : <PermissionBanner />}
           onEndReached={() => void listQuery.fetchNextPage({cancelRefetch: false})}
         />
       );
@@ -50,7 +52,14 @@ export function ActiveListPage() {
     if (listQuery.isPlaceholderData) return null;
     const onPress = () => navigation.navigate('ReminderEditor', {});
     const action = {label: text.empty.action, icon: 'plus', onPress} as const;
-    return <EmptyState icon="bell" {...text.empty} action={action} />;
+    return (
+      <>
+        <ScrollView style={styles.banner}>
+          <PermissionBanner />
+        </ScrollView>
+        <EmptyState icon="bell" {...text.empty} action={action} />
+      </>
+    );
   }
 
   const searchButton = (isSearching || !!items?.length) && (
@@ -82,5 +91,6 @@ export function ActiveListPage() {
 }
 
 const styles = StyleSheet.create({
+  banner: {flexGrow: 0, flexShrink: 0, maxHeight: '60%'},
   search: {marginHorizontal: spacing.gutter, marginVertical: spacing.sm},
 });

@@ -1,6 +1,6 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useCompletionActions} from '../../../features/complete-reminder';
 import {useDeleteAction} from '../../../features/delete-reminder';
@@ -16,6 +16,8 @@ import {useRemovalTransition} from './useRemovalTransition';
 interface ReminderListProps {
   items: ActiveListItem[];
   terms: readonly string[];
+  /** Scrolls away with the rows. */
+  header: ReactElement | null;
   isServerConnected?: boolean;
   onEndReached: () => void;
 }
@@ -27,6 +29,7 @@ const getItemType = (item: ActiveListItem) => item.type;
 export function ReminderList({
   items,
   terms,
+  header,
   isServerConnected = false,
   onEndReached,
 }: ReminderListProps) {
@@ -74,6 +77,7 @@ export function ReminderList({
             />
           )
         }
+        ListHeaderComponent={header}
         onEndReached={onEndReached}
         onEndReachedThreshold={0.5}
         // The default keeps the first visible row still, which hides a row added above it.

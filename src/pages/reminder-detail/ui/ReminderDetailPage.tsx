@@ -3,6 +3,7 @@ import {MissingReminderScreen, useReminder, type Reminder} from '../../../entiti
 import {useCompletionActions} from '../../../features/complete-reminder';
 import {useDeleteAction} from '../../../features/delete-reminder';
 import {useRescheduleActions} from '../../../features/reschedule-reminder';
+import {SnoozeRow} from '../../../features/snooze-reminder';
 import {strings} from '../../../shared/locale';
 import {
   AppButton,
@@ -78,6 +79,7 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
       </AppText>
       <StatusTags reminder={reminder} />
       <ScheduleRows reminder={reminder} />
+      <SnoozeRow reminder={reminder} />
       {reminder.repeatRule && isWritable && !isDone && (
         <OptionRow
           icon="hourglass"

@@ -40,6 +40,12 @@ export function SettingsPage() {
         formatChoice={text.snooze.choice}
         onChange={snoozeMinutes => saveChanges({snoozeMinutes})}
       />
+      <OptionRow
+        icon="alertCheck"
+        title={strings.alerts.check.title}
+        hasChevron
+        onPress={() => navigation.navigate('AlertCheck')}
+      />
 
       <SectionHeading title={text.sections.look} />
       <OptionRow
