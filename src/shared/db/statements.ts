@@ -28,3 +28,14 @@ export async function insertRows(
     );
   }
 }
+
+/** Runs `statement IN (ids)`, in as few statements as the parameter limit allows. */
+export async function executeForIds(
+  executor: SqlExecutor,
+  statement: string,
+  ids: readonly string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(ids, MAX_SQL_PARAMETERS)) {
+    await executor.execute(`${statement} IN (${buildPlaceholders(chunk.length)})`, chunk);
+  }
+}

@@ -57,8 +57,12 @@ export async function completeReminder(
       ? getNextOccurrence(occurrence, now, timeZone)
       : null;
     const holdUntil = isUndoable ? now + UNDO_WINDOW_MS : now;
+    const occurrences =
+      isRepeating(reminder) && isRepeating(occurrence)
+        ? {fromDate: reminder.dueLocalDate, throughDate: occurrence.dueLocalDate}
+        : null;
 
-    const change = {kind: 'complete', completionId: completion.id, holdUntil} as const;
+    const change = {kind: 'complete', completionId: completion.id, holdUntil, occurrences} as const;
     await enqueueLocalChange(transaction, reminderId, change, now);
     await insertCompletions(transaction, [completion]);
     await updateReminderFields(transaction, reminderId, {

@@ -24,8 +24,7 @@ export async function deleteReminder(
     const reminder = await findReminder(transaction, reminderId);
     if (reminder === null || reminder.state === 'deleted') return null;
     assertWritable(reminder);
-    const change = {kind: 'delete', holdUntil: undoExpiresAt} as const;
-    await enqueueLocalChange(transaction, reminderId, change, now);
+    await enqueueLocalChange(transaction, reminderId, {kind: 'delete'}, now);
     await updateReminderFields(transaction, reminderId, {state: 'deleted', undoExpiresAt});
     return reminder;
   });

@@ -8,6 +8,9 @@ import {purgeReminder, selectReminders, updateReminderFields} from '../../../ent
 import {releaseDeleteOperation} from '../../../entities/sync-operation';
 import type {AppServices} from '../../../shared/services';
 
+/** A tombstone keeps the task's identity and none of its text. */
+const TOMBSTONE_FIELDS = {undoExpiresAt: null, title: '', notes: '', baseSnapshot: null};
+
 /**
  * Finishes each deletion whose undo window ends at or before `deadline`: removes its attachments,
  * releases its sync operation, and purges the row unless the server must confirm first.
@@ -25,7 +28,7 @@ export async function finishDeletions(services: AppServices, deadline: number): 
       await deleteAttachmentRows(transaction, attachments);
       removedAttachments.push(...attachments);
       const awaitsServer = await releaseDeleteOperation(transaction, id);
-      if (awaitsServer) await updateReminderFields(transaction, id, {undoExpiresAt: null});
+      if (awaitsServer) await updateReminderFields(transaction, id, TOMBSTONE_FIELDS);
       else await purgeReminder(transaction, id);
     }
     return reminders.length;
