@@ -19,5 +19,5 @@ export const history = {
     onTime: {title: 'Nothing on time yet', message: 'Reminders done by their due time show here.'},
     late: {title: 'Nothing late', message: 'Reminders done after their due time show here.'},
   },
-  loadFailed: {title: 'History didn’t load', message: 'Nothing was lost. Try again.'},
+  loadFailed: {title: "History didn't load", message: 'Nothing was lost. Try again.'},
 };

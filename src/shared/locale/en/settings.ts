@@ -6,7 +6,7 @@ function formatMinutes(minutes: number): string {
 
 export const settings = {
   title: 'Settings',
-  saveFailed: 'That setting wasn’t saved. Free up some storage and try again.',
+  saveFailed: "That setting wasn't saved. Free up some storage and try again.",
   sections: {
     alerts: 'Alerts',
     look: 'Look',
@@ -60,7 +60,7 @@ export const settings = {
       'Bitbell goes online only if you connect your own server, and then talks to that server alone. Attachments are never uploaded.',
     ],
     creditsTitle: 'Credits',
-    linkFailed: 'The link didn’t open. Check that this phone has a browser.',
+    linkFailed: "The link didn't open. Check that this phone has a browser.",
     credits: [
       {
         name: 'Pixel icons',
@@ -93,9 +93,9 @@ export const settings = {
     row: 'Delete all local data',
     title: 'Delete all local data?',
     message:
-      'Every reminder, attachment and setting on this phone is erased, with your history. This can’t be undone.',
+      "Every reminder, attachment and setting on this phone is erased, with your history. This can't be undone.",
     serverMessage:
-      'Your server is disconnected and keeps its tasks. Changes that haven’t synced are lost.',
+      "Your server is disconnected and keeps its tasks. Changes that haven't synced are lost.",
     confirmationWord: 'DELETE',
     fieldLabel: (word: string) => `Type “${word}” to confirm`,
     done: 'All local data was deleted.',

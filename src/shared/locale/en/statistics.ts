@@ -25,8 +25,8 @@ export const statistics = {
   },
   empty: {
     title: 'Complete a reminder to see statistics',
-    message: 'Your completion rate and trends are drawn here.',
+    message: 'Your rate and trends will show here.',
     action: 'See active reminders',
   },
-  loadFailed: {title: 'Statistics didn’t load', message: 'Nothing was lost. Try again.'},
+  loadFailed: {title: "Statistics didn't load", message: 'Nothing was lost. Try again.'},
 };

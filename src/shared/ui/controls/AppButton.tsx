@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: spacing.sm,
   },
   primary: {borderRadius: sizes.radius, backgroundColor: colors.foreground},
-  outline: {paddingHorizontal: spacing.md},
+  outline: {paddingHorizontal: spacing.lg},
   compact: {minHeight: 40},
   link: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   label: {flexShrink: 1, textAlign: 'center'},
