@@ -18,6 +18,10 @@ const transformedPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: './test/resolver.js',
+  // Jest 29 misreads the pattern in this package's `exports`.
+  moduleNameMapper: {
+    '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
+  },
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,

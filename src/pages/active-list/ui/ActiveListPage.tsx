@@ -74,7 +74,7 @@ export function ActiveListPage() {
     <ScreenContainer
       presentation="tab"
       header={<ScreenHeader title={text.title} actions={searchButton} />}
-      footer={!isSearching && <CaptureBar />}
+      footer={<CaptureBar isHidden={isSearching} />}
     >
       {isSearching && (
         <SearchField

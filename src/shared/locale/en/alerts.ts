@@ -42,7 +42,7 @@ export const alerts = {
     controls: {
       permission: {
         title: 'Notifications',
-        allowed: 'Allowed',
+        allowed: 'On',
         restricted: 'Off',
         advice: 'Without them, nothing is shown.',
         action: 'Allow notifications',
@@ -56,7 +56,7 @@ export const alerts = {
       },
       exactAlarms: {
         title: 'Exact alarms',
-        allowed: 'Allowed',
+        allowed: 'On',
         restricted: 'Off',
         advice: 'Alerts can come up to an hour late.',
         action: 'Allow exact alarms',

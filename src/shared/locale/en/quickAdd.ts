@@ -1,1 +1,12 @@
-export const quickAdd = {};
+export const quickAdd = {
+  label: 'Quick add',
+  placeholder: 'Call mum fri 6pm',
+  save: 'Save reminder',
+  openEditor: 'Open in editor',
+  repeatFrom: (repeat: string, date: string) => `${repeat} · ${date}`,
+  unsupportedRepeat: (words: string) => `Bitbell can't repeat “${words}”. It stays in the title.`,
+  added: (title: string, due: string) => `Added “${title}” for ${due}`,
+  addedWithoutDate: (title: string) => `Added “${title}” with no date`,
+  view: 'View',
+  saveFailed: "That wasn't saved. Check your free storage and try again.",
+};

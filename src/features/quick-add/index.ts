@@ -1,0 +1,3 @@
+export * from './model/useQuickAddLine';
+export * from './ui/QuickAddChips';
+export * from './ui/QuickAddField';

@@ -1,0 +1,99 @@
+import type {Timing} from '../../../entities/reminder';
+import {findPhrases} from './findPhrases';
+import type {ParseContext, Phrase, PhraseMeaning, TextRange} from './phrase';
+import {resolveTiming} from './resolveTiming';
+
+/** Far past the title limit. A longer line is not searched. */
+const MAX_PARSED_LENGTH = 1000;
+
+export interface RecognizedPhrase extends TextRange {
+  /** The chip that shows it. */
+  kind: 'due' | 'repeat';
+  /** Pass it in `ignoredKeys` to keep these words in the title. */
+  key: string;
+}
+
+export interface QuickAddResult {
+  title: string;
+  timing: Timing;
+  /** In line order. */
+  phrases: RecognizedPhrase[];
+  /** The words of a repeat that no rule can express. They stay in the title. */
+  unsupportedRepeatText: string | null;
+}
+
+/** In "sat 16 jan", the weekday only describes the date after it. */
+function joinWeekdayAndDate(line: string, phrases: Phrase[]): Phrase[] {
+  const joined: Phrase[] = [];
+  for (const phrase of phrases) {
+    const previous = joined.at(-1);
+    const describesPhrase =
+      previous?.date?.type === 'weekday' &&
+      !previous.repeat &&
+      phrase.date !== undefined &&
+      phrase.date.type !== 'weekday' &&
+      /^[\s,]*$/.test(line.slice(previous.end, phrase.start));
+    if (describesPhrase) joined[joined.length - 1] = {...phrase, start: previous.start};
+    else joined.push(phrase);
+  }
+  return joined;
+}
+
+/** Each part is taken once. A later phrase wins, unless it could be ordinary language. */
+function selectPhrases(phrases: Phrase[]): {selected: Phrase[]; meaning: PhraseMeaning} {
+  const latestFirst = [...phrases].reverse();
+  const ranked = [
+    ...latestFirst.filter(phrase => !phrase.positions),
+    ...latestFirst.filter(phrase => phrase.positions),
+  ];
+  const parts = ['date', 'time', 'period', 'repeat'] as const;
+  const selected: Phrase[] = [];
+  let meaning: PhraseMeaning = {};
+  for (const phrase of ranked) {
+    if (parts.some(part => phrase[part] && meaning[part])) continue;
+    selected.push(phrase);
+    meaning = {...meaning, ...phrase};
+  }
+  return {selected: selected.sort((a, b) => a.start - b.start), meaning};
+}
+
+function buildTitle(line: string, ranges: readonly TextRange[]): string {
+  const pieces = [0, ...ranges.map(range => range.end)].map((start, index) =>
+    line.slice(start, ranges[index]?.start),
+  );
+  return pieces
+    .map((piece, index) => (index > 0 ? piece.replace(/^[\s,;:.)–—-]+/, '') : piece))
+    .map((piece, index) => (index < ranges.length ? piece.replace(/[\s,;:(–—-]+$/, '') : piece))
+    .reduce((title, piece) => (/^[!?]/.test(piece) ? title + piece : `${title} ${piece}`))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^remind me (?:to|about) /i, '');
+}
+
+/** Splits one typed line into a title and a timing. */
+export function parseQuickAdd(
+  line: string,
+  context: ParseContext,
+  ignoredKeys: readonly string[] = [],
+): QuickAddResult {
+  const getText = ({start, end}: TextRange) => line.slice(start, end);
+  const getKey = (range: TextRange) => getText(range).toLowerCase();
+  const found = line.length > MAX_PARSED_LENGTH ? [] : findPhrases(line, context);
+  const unsupportedRepeat = found.find(phrase => phrase.repeat === 'unsupported');
+  const {selected, meaning} = selectPhrases(
+    joinWeekdayAndDate(line, found).filter(
+      phrase => phrase.repeat !== 'unsupported' && !ignoredKeys.includes(getKey(phrase)),
+    ),
+  );
+  return {
+    title: buildTitle(line, selected),
+    timing: resolveTiming(meaning, context),
+    phrases: selected.map(({start, end, repeat}) => ({
+      start,
+      end,
+      kind: repeat ? 'repeat' : 'due',
+      key: getKey({start, end}),
+    })),
+    unsupportedRepeatText: unsupportedRepeat ? getText(unsupportedRepeat) : null,
+  };
+}

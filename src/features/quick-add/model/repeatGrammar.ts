@@ -1,0 +1,141 @@
+import {repeatRuleSchema, type RepeatRule} from '../../../entities/reminder';
+import {OUTSIDE_TITLE, type DayPeriod, type GrammarRule, type PhraseMeaning} from './phrase';
+import {
+  COUNT,
+  FULL_WEEKDAY,
+  MONTH,
+  ORDINAL,
+  parseCount,
+  parseWeekday,
+  PERIOD,
+  WEEKDAY,
+} from './vocabulary';
+
+const EVERY = '(?:every|each) ';
+const LIST_SEPARATOR = '(?: ?[,/&+] ?(?:and )?| and | )';
+const LIST_ITEM = `(?:${FULL_WEEKDAY}s|${WEEKDAY})`;
+const NTH_WEEKDAY = `(?:first|second|third|fourth|last|[1-4](?:st|nd|rd|th)) ${WEEKDAY}`;
+const LAST_DAY_OF_MONTH = 31;
+
+const WORKDAYS: RepeatRule = {kind: 'weekly', weekdays: [1, 2, 3, 4, 5]};
+const WEEKEND: RepeatRule = {kind: 'weekly', weekdays: [0, 6]};
+const FORTNIGHTLY: RepeatRule = {kind: 'interval', intervalDays: 14};
+
+const MEANING_BY_ADVERB: Record<string, PhraseMeaning> = {
+  daily: {repeat: {kind: 'daily'}},
+  everyday: {repeat: {kind: 'daily'}},
+  nightly: {repeat: {kind: 'daily'}, period: 'night'},
+  weekly: {repeat: 'weekly'},
+  fortnightly: {repeat: FORTNIGHTLY},
+  biweekly: {repeat: FORTNIGHTLY},
+  monthly: {repeat: 'monthly'},
+  quarterly: {repeat: 'unsupported'},
+  hourly: {repeat: 'unsupported'},
+  yearly: {repeat: 'yearly'},
+  annually: {repeat: 'yearly'},
+  weekdays: {repeat: WORKDAYS},
+  weekends: {repeat: WEEKEND},
+};
+
+function buildRepeat(rule: RepeatRule): PhraseMeaning {
+  return {repeat: repeatRuleSchema.safeParse(rule).success ? rule : 'unsupported'};
+}
+
+function parseInterval(count: number, unit: string): PhraseMeaning {
+  if (unit === 'day' && count === 1) return {repeat: {kind: 'daily'}};
+  if (unit === 'week' && count === 1) return {repeat: 'weekly'};
+  if (unit === 'month' && count === 1) return {repeat: 'monthly'};
+  if ((unit === 'year' && count === 1) || (unit === 'month' && count === 12))
+    return {repeat: 'yearly'};
+  const unitDays = {day: 1, week: 7, fortnight: 14}[unit];
+  return unitDays
+    ? buildRepeat({kind: 'interval', intervalDays: count * unitDays})
+    : {repeat: 'unsupported'};
+}
+
+function parseWeekdayList([list = '']: string[]): PhraseMeaning {
+  const weekdays = list
+    .split(/\W+/)
+    .map(parseWeekday)
+    .filter(weekday => weekday >= 0);
+  return {repeat: {kind: 'weekly', weekdays}};
+}
+
+function parseWeekdayRange([firstName = '', lastName = '']: string[]): PhraseMeaning {
+  const first = parseWeekday(firstName);
+  const dayCount = ((parseWeekday(lastName) - first + 7) % 7) + 1;
+  const weekdays = Array.from({length: dayCount}, (_, offset) => (first + offset) % 7);
+  return {repeat: {kind: 'weekly', weekdays}};
+}
+
+/** Where two rules match at one place, the longer match wins. */
+export const REPEAT_RULES: readonly GrammarRule[] = [
+  {
+    // These are also adjectives: "Send weekly report".
+    pattern: `(${Object.keys(MEANING_BY_ADVERB).join('|')})`,
+    parse: ([adverb = '']) => MEANING_BY_ADVERB[adverb] ?? null,
+    positions: OUTSIDE_TITLE,
+  },
+  {
+    pattern: `${EVERY}(?:(other|second)|(${COUNT})(?:nd|rd|th)?)? ?(day|week|fortnight|month|quarter|year|hour|hr|minute|min)s?`,
+    parse: ([other, count, unit = '']) => parseInterval(other ? 2 : parseCount(count || '1'), unit),
+  },
+  {
+    pattern: 'once (?:a|per) (day|week|fortnight|month|year)',
+    parse: ([unit = '']) => parseInterval(1, unit),
+  },
+  {
+    pattern: `${EVERY}(${PERIOD})`,
+    parse: ([period]) => ({repeat: {kind: 'daily'}, period: period as DayPeriod}),
+  },
+  {
+    pattern: `${EVERY}(?:week|work|working|business) ?day|on weekdays`,
+    parse: () => ({repeat: WORKDAYS}),
+  },
+  {pattern: `${EVERY}weekend|(?:on|at) weekends`, parse: () => ({repeat: WEEKEND})},
+  {
+    pattern: `(?:${EVERY}|(?:weekly|${EVERY}week),? (?:on )?)(${LIST_ITEM}(?:${LIST_SEPARATOR}${LIST_ITEM})*)`,
+    parse: parseWeekdayList,
+  },
+  {
+    pattern: `(${LIST_ITEM}(?:${LIST_SEPARATOR}${LIST_ITEM})+|${FULL_WEEKDAY}s)`,
+    parse: parseWeekdayList,
+  },
+  {
+    pattern: `(?:${EVERY})?(${WEEKDAY})(?: ?[-–] ?| to | through | thru )(${WEEKDAY})`,
+    parse: parseWeekdayRange,
+  },
+  {
+    pattern: `${EVERY}other (${WEEKDAY})`,
+    parse: ([name = '']) => ({
+      repeat: FORTNIGHTLY,
+      date: {type: 'weekday', weekday: parseWeekday(name)},
+    }),
+  },
+  {
+    pattern: `(?:the )?${ORDINAL}(?: day)? of ${EVERY}month|${EVERY}${ORDINAL}(?: of the month)?`,
+    parse: ([first, second]) => buildRepeat({kind: 'monthly', dayOfMonth: Number(first || second)}),
+  },
+  {
+    pattern:
+      `(?:the )?(?:last day|end) of ${EVERY}month|${EVERY}last day of the month|` +
+      `(?:monthly|${EVERY}month) on the last day`,
+    parse: () => ({repeat: {kind: 'monthly', dayOfMonth: LAST_DAY_OF_MONTH}}),
+  },
+  {
+    pattern: `(?:the )?first(?: day)? of ${EVERY}month|(?:monthly|${EVERY}month) on the first`,
+    parse: () => ({repeat: {kind: 'monthly', dayOfMonth: 1}}),
+  },
+  {
+    // "every 5 May": the date that follows is a phrase of its own.
+    pattern: `every(?= (?:\\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH}|${MONTH} \\d))`,
+    parse: () => ({repeat: 'yearly'}),
+  },
+  {
+    // No rule can express "every first Monday".
+    pattern:
+      `(?:${EVERY}|(?:monthly|${EVERY}month) on the )${NTH_WEEKDAY}(?: of the month)?|` +
+      `(?:the )?${NTH_WEEKDAY} of (?:${EVERY}|the )month`,
+    parse: () => ({repeat: 'unsupported'}),
+  },
+];
