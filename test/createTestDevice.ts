@@ -1,26 +1,44 @@
 import {createAppRuntime} from '../src/app/runtime';
+import type {HttpTransport, ServerLogin} from '../src/shared/api';
 import {
   createTestPlatform,
   type TestPlatform,
   type TestPlatformOptions,
 } from './createTestPlatform';
+import type {FakeTaskServer} from './fakes/createFakeTaskServer';
 
 export type TestDevice = Awaited<ReturnType<typeof startTestDevice>>;
 
-/** Starts the app without its screens. The result is also the `AppServices` of every use case. */
-export async function startTestDevice(platform: TestPlatform) {
-  const runtime = createAppRuntime(platform);
-  const session = await runtime.getSession();
-  await session.waitForIdle();
-  return {...session.services, platform, runtime, session};
+interface TestDeviceOptions extends TestPlatformOptions {
+  /** Receives the device's requests. The device is not connected to it yet. */
+  server?: {transport: HttpTransport};
 }
 
-export async function createTestDevice(options: TestPlatformOptions = {}) {
-  return startTestDevice(await createTestPlatform(options));
+/** Starts the app without its screens. The result is also the `AppServices` of every use case. */
+export async function startTestDevice(platform: TestPlatform, transport?: HttpTransport) {
+  const runtime = createAppRuntime(platform, transport);
+  const session = await runtime.getSession();
+  await session.waitForIdle();
+  return {...session.services, platform, transport, runtime, session};
+}
+
+export async function createTestDevice({server, ...options}: TestDeviceOptions = {}) {
+  return startTestDevice(await createTestPlatform(options), server?.transport);
 }
 
 /** Kills the app and starts it again on the same storage. */
-export function restartTestDevice({platform}: TestDevice) {
+export function restartTestDevice({platform, transport}: TestDevice) {
   platform.killProcess();
-  return startTestDevice(platform);
+  return startTestDevice(platform, transport);
+}
+
+/** Signs in, by default with the test password, and waits for the first sync. */
+export async function connectTestDevice(
+  {session}: TestDevice,
+  server: FakeTaskServer,
+  login?: ServerLogin,
+) {
+  const {syncEngine, serverConnection} = session;
+  await syncEngine.runWhilePaused(() => server.connectDevice(serverConnection, login));
+  await session.waitForIdle();
 }

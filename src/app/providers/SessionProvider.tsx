@@ -1,6 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {AppState} from 'react-native';
+import {SyncEngineContext} from '../../features/sync-tasks';
 import {DisplayTimeContext, readDisplayTime, ServicesContext} from '../../shared/services';
 import {MINUTE_MS} from '../../shared/time';
 import type {AppSession} from '../runtime';
@@ -50,7 +51,9 @@ export function SessionProvider({session, children}: {session: AppSession; child
 
   return (
     <ServicesContext value={services}>
-      <DisplayTimeContext value={displayTime}>{children}</DisplayTimeContext>
+      <SyncEngineContext value={session.syncEngine}>
+        <DisplayTimeContext value={displayTime}>{children}</DisplayTimeContext>
+      </SyncEngineContext>
     </ServicesContext>
   );
 }

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {createAxiosTransport, type HttpTransport} from '../../shared/api';
 import type {AppPlatform} from '../../shared/platform';
 import {startAppSession, type AppSession} from './appSession';
 import {handleNotificationEvent, type NavigationRequestStore} from './notificationEvents';
@@ -12,11 +13,14 @@ export interface AppRuntime {
   getSession(): Promise<AppSession>;
 }
 
-export function createAppRuntime(platform: AppPlatform): AppRuntime {
+export function createAppRuntime(
+  platform: AppPlatform,
+  transport: HttpTransport = createAxiosTransport(platform),
+): AppRuntime {
   let sessionPromise: Promise<AppSession> | null = null;
 
   function getSession(): Promise<AppSession> {
-    sessionPromise ??= startAppSession(platform, navigationRequestStore).catch(error => {
+    sessionPromise ??= startAppSession(platform, transport, navigationRequestStore).catch(error => {
       sessionPromise = null;
       throw error;
     });
@@ -29,5 +33,11 @@ export function createAppRuntime(platform: AppPlatform): AppRuntime {
 
   const runtime = {platform, navigationRequestStore, getSession};
   platform.notificationScheduler.setEventHandler(event => handleNotificationEvent(runtime, event));
+  platform.backgroundTasks.setTaskHandler(async () => {
+    const session = await getSession();
+    session.refillAlerts();
+    session.syncEngine.requestSync();
+    await session.waitForIdle();
+  });
   return runtime;
 }

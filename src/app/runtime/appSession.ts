@@ -1,7 +1,10 @@
+import {createServerConnection, type ServerConnection} from '../../entities/server-config';
 import {deleteOrphanFiles} from '../../features/attach-file';
 import {finishDeletions} from '../../features/delete-reminder';
 import {applyTimeZone} from '../../features/reschedule-reminder';
 import {createAlertReconciler} from '../../features/schedule-alerts';
+import {createSyncEngine, type SyncEngine} from '../../features/sync-tasks';
+import type {HttpTransport} from '../../shared/api';
 import {openDatabase} from '../../shared/db';
 import {createCoalescedTask, logError} from '../../shared/lib';
 import type {AppPlatform} from '../../shared/platform';
@@ -11,6 +14,8 @@ import {openNotification, type NavigationRequestStore} from './notificationEvent
 /** The open database with everything that reacts to its changes. It needs no React. */
 export interface AppSession {
   services: AppServices;
+  serverConnection: ServerConnection;
+  syncEngine: SyncEngine;
   /** Call it when the screens appear, and each time the app returns to the foreground. */
   enterForeground(): void;
   enterBackground(): void;
@@ -22,6 +27,7 @@ export interface AppSession {
 
 export async function startAppSession(
   platform: AppPlatform,
+  transport: HttpTransport,
   navigationRequestStore: NavigationRequestStore,
 ): Promise<AppSession> {
   const services = createAppServices(platform, await openDatabase(platform.sqlDriver));
@@ -42,11 +48,17 @@ export async function startAppSession(
   services.subscribeToChanges(refillAlerts);
   refillAlerts();
 
+  const serverConnection = createServerConnection({...platform, transport});
+  const syncEngine = createSyncEngine(services, serverConnection);
+
   return {
     services,
+    serverConnection,
+    syncEngine,
     refillAlerts,
     enterForeground() {
       alertReconciler.setForeground(true);
+      syncEngine.setForeground(true);
       refillAlerts();
       platform.notificationScheduler
         .takeLaunchNotification()
@@ -55,8 +67,10 @@ export async function startAppSession(
     },
     enterBackground() {
       alertReconciler.setForeground(false);
+      syncEngine.setForeground(false);
     },
     async waitForIdle() {
+      await syncEngine.waitForIdle();
       await timeZoneTask.waitForIdle();
       await alertReconciler.waitForIdle();
     },

@@ -16,6 +16,7 @@ import {settings} from './en/settings';
 import {statistics} from './en/statistics';
 import {sync} from './en/sync';
 import {system} from './en/system';
+import {taskText} from './en/taskText';
 
 /** Every text that users see. A text with parameters is a function. */
 export const strings = {
@@ -37,4 +38,5 @@ export const strings = {
   statistics,
   sync,
   system,
+  taskText,
 };

@@ -1,0 +1,103 @@
+import {Parser} from 'htmlparser2';
+import {normalizeNotes} from '../../../entities/reminder';
+import {strings} from '../../../shared/locale';
+
+const BLOCK_TAG = /^(p|div|h[1-6]|ul|ol|li|blockquote|pre|table|tr|hr|details|summary)$/;
+const HIDDEN_TAG = /^(script|style)$/;
+
+export function isBlockTag(tagName: string): boolean {
+  return BLOCK_TAG.test(tagName);
+}
+
+function createLineBuffer() {
+  const lines: string[] = [];
+  let line = '';
+  let prefix = '';
+
+  function endLine() {
+    lines.push(prefix + line);
+    line = '';
+    prefix = '';
+  }
+
+  return {
+    lines,
+    endLine,
+    getLine: () => line,
+    append: (text: string) => (line += text),
+    setPrefix: (text: string) => (prefix = text),
+    /** Drops the white space between two blocks. */
+    endLineIfWritten() {
+      if (line.trim() === '') line = '';
+      else endLine();
+    },
+  };
+}
+
+/** `itemCount` is null for a bulleted list. */
+function getListMarker(itemCount: number | null, checked: string | undefined): string {
+  if (checked !== undefined) return checked === 'true' ? '[x] ' : '[ ] ';
+  return itemCount === null ? '- ' : `${itemCount}. `;
+}
+
+/**
+ * Returns a description as plain text: one line for each paragraph, list item and table row, with
+ * link addresses in brackets. The parser streams, so deep nesting cannot overflow the stack.
+ */
+export function convertHtmlToNotes(html: string): string {
+  const buffer = createLineBuffer();
+  const openBlocks: {tagName: string; firstLineIndex: number}[] = [];
+  const listItemCounts: (number | null)[] = [];
+  let link = {href: '', text: ''};
+  let isHidden = false;
+
+  function startListItem(checked: string | undefined) {
+    const previousCount = listItemCounts.pop() ?? null;
+    const itemCount = previousCount === null ? null : previousCount + 1;
+    buffer.setPrefix('  '.repeat(listItemCounts.length) + getListMarker(itemCount, checked));
+    listItemCounts.push(itemCount);
+  }
+
+  const parser = new Parser({
+    onopentag(tagName, attributes) {
+      if (isBlockTag(tagName)) {
+        buffer.endLineIfWritten();
+        openBlocks.push({tagName, firstLineIndex: buffer.lines.length});
+      }
+      if (HIDDEN_TAG.test(tagName)) isHidden = true;
+      if (tagName === 'ul' || tagName === 'ol') listItemCounts.push(tagName === 'ol' ? 0 : null);
+      if (tagName === 'li') startListItem(attributes['data-checked']);
+      if (tagName === 'a') link = {href: attributes.href ?? '', text: ''};
+      if (tagName === 'br') buffer.endLine();
+      if (tagName === 'hr') buffer.append('---');
+      if (tagName === 'img') buffer.append(strings.taskText.image);
+      if (/^t[dh]$/.test(tagName) && buffer.getLine().trim() !== '') buffer.append(' | ');
+    },
+    ontext(text) {
+      if (isHidden) return;
+      link.text += text;
+      // A description without markup is plain text. Elsewhere a line break is source formatting.
+      const keepsLineBreaks = openBlocks.length === 0 || openBlocks.at(-1)?.tagName === 'pre';
+      if (keepsLineBreaks || !text.includes('\n')) {
+        buffer.append(text);
+        return;
+      }
+      const joinedText = text.replace(/\s+/g, ' ');
+      buffer.append(buffer.getLine() === '' ? joinedText.trimStart() : joinedText);
+    },
+    onclosetag(tagName) {
+      if (HIDDEN_TAG.test(tagName)) isHidden = false;
+      if (tagName === 'ul' || tagName === 'ol') listItemCounts.pop();
+      if (tagName === 'a' && link.href !== '' && link.href.replace(/^mailto:/, '') !== link.text) {
+        buffer.append(` (${link.href})`);
+      }
+      if (!isBlockTag(tagName)) return;
+      const hasNoLine = openBlocks.pop()?.firstLineIndex === buffer.lines.length;
+      if (tagName === 'p' && hasNoLine) buffer.endLine();
+      else buffer.endLineIfWritten();
+    },
+  });
+  parser.end(html);
+  buffer.endLineIfWritten();
+  return normalizeNotes(buffer.lines.join('\n'));
+}
