@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import {normalizeNotes} from '../../../entities/reminder';
+import {convertHtmlToNotes} from '../lib/htmlToNotes';
+import {convertNotesToHtml} from '../lib/notesToHtml';
+import {buildLinkHtml, splitDescription} from '../lib/repeatLink';
+
+describe('convertHtmlToNotes', () => {
+  it.each([
+    ['the web editor’s empty value', '<p></p>', ''],
+    ['paragraphs and breaks', '<p>a<br>b</p><p></p><p>c</p>', 'a\nb\n\nc'],
+    ['entities', '<p>a &lt; b &amp;&amp; caf&eacute;</p>', 'a < b && café'],
+    [
+      'nested lists',
+      '<ol><li><p>a</p><ul><li>b</li></ul></li><li>c</li></ol>',
+      '1. a\n  - b\n2. c',
+    ],
+    ['a checklist', '<ul><li data-checked="false"><div><p>Milk</p></div></li></ul>', '[ ] Milk'],
+    ['a link', '<p><a href="https://a.example">docs</a></p>', 'docs (https://a.example)'],
+    ['a bare link', '<a href="https://a.example">https://a.example</a>', 'https://a.example'],
+    ['a table', '<table><tr><td>a</td><td>b</td></tr></table>', 'a | b'],
+    [
+      'the web editor’s table',
+      '<table><tr><td><p>a</p></td><td><p>b</p></td></tr></table>',
+      'a\nb',
+    ],
+    ['code', '<pre><code>a\n  b</code></pre>', 'a\n  b'],
+    ['plain text', 'a\nb < c', 'a\nb < c'],
+    ['indented source', '<div>\n  <p>\n    a</p>\n  <p>b</p>\n</div>', 'a\nb'],
+    ['a script', '<p>a</p><script>alert(1)</script>', 'a'],
+  ])('reads %s', (_, html, expectedNotes) => {
+    expect(convertHtmlToNotes(html)).toBe(expectedNotes);
+  });
+
+  it('reads deeply nested markup', () => {
+    expect(convertHtmlToNotes(`${'<div>'.repeat(20_000)}a`)).toBe('a');
+  });
+});
+
+describe('convertNotesToHtml', () => {
+  const fragment = fc.constantFrom(
+    '<p>',
+    '</p>',
+    '&amp;',
+    '<',
+    '\n',
+    ' ',
+    '\t',
+    '\u00a0',
+    'a',
+    '😀',
+  );
+  const notes = fc
+    .oneof(fc.string({unit: fragment}), fc.string({unit: 'binary'}))
+    .map(normalizeNotes);
+
+  it('round-trips any notes', () => {
+    fc.assert(fc.property(notes, text => convertHtmlToNotes(convertNotesToHtml(text)) === text));
+  });
+
+  it('round-trips any notes over any earlier markup', () => {
+    const html = fc.string({
+      unit: fc.constantFrom('<ul>', '<li>', '<p>', '</p>', '<b>', 'a', '<img>'),
+    });
+    fc.assert(
+      fc.property(notes, html, (text, originalHtml) => {
+        const edited = normalizeNotes(`${convertHtmlToNotes(originalHtml)}\n${text}`);
+        return convertHtmlToNotes(convertNotesToHtml(edited, originalHtml)) === edited;
+      }),
+    );
+  });
+
+  it('keeps the markup of unchanged blocks', () => {
+    const html = '<h2>Plan</h2><p>old</p><img src="a.png">';
+
+    expect(convertNotesToHtml('Plan\nnew\n[Image]', html)).toBe(
+      '<h2>Plan</h2><p>new</p><img src="a.png">',
+    );
+  });
+});
+
+describe('the repeat link', () => {
+  const link = {
+    repeatRule: {kind: 'weekly', weekdays: [1, 3, 5]},
+    date: '2027-01-11',
+    time: '18:00',
+    timeZone: 'Europe/London',
+  };
+  const href = '#bitbell-repeat/1/weekly.1.3.5/2027-01-11T18:00/Europe/London';
+  const label = 'Repeats Mon, Wed, Fri at 18:00';
+
+  it('has the documented format', () => {
+    expect(buildLinkHtml(link)).toBe(`<p><a href="${href}">${label}</a></p>`);
+  });
+
+  it('is found after the web editor adds attributes and a paragraph', () => {
+    const html = `<p>a</p><p><a target="_blank" rel="noopener" href="${href}">${label}</a></p><p>b</p>`;
+
+    expect(splitDescription(html)).toMatchObject({link, notesHtml: '<p>a</p><p>b</p>'});
+  });
+
+  it('gives text typed at its end to the notes', () => {
+    const html = `<p><a href="${href}">${label} bring shoes</a></p>`;
+
+    expect(splitDescription(html).notesHtml).toBe('<p>bring shoes</p>');
+  });
+
+  it.each([
+    ['an unknown version', href.replace('/1/', '/2/')],
+    ['an invalid weekday', href.replace('1.3.5', '9')],
+    ['an invalid date', href.replace('01-11', '02-30')],
+  ])('is kept and not used with %s', (_, otherHref) => {
+    const linkHtml = `<p><a href="${otherHref}">${label}</a></p>`;
+
+    expect(splitDescription(linkHtml)).toEqual({link: null, linkHtml, notesHtml: ''});
+  });
+});
