@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, {type Database} from 'sql.js';
 import {createFakeArchiver} from '../dev/fakes/fakeArchiver';
 import {createFakeClock} from '../dev/fakes/fakeClock';
 import {createFakePicker, createFakeSaveDialog} from '../dev/fakes/fakeFileDialogs';
@@ -18,6 +18,8 @@ import type {AppPlatform, RegionalSettings} from '../src/shared/platform';
 
 export interface TestPlatformOptions extends Partial<RegionalSettings> {
   timestamp?: number;
+  /** Defaults to a new, empty database. */
+  database?: Database;
 }
 
 export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
@@ -32,8 +34,9 @@ export async function createTestPlatform({
   languageTag = 'en-GB',
   uses24HourClock = true,
   firstWeekday = 1,
+  database,
 }: TestPlatformOptions = {}) {
-  const {Database} = await initSqlJs();
+  const sqlJs = await initSqlJs();
   const clock = createFakeClock(timestamp);
   const fileStore = createFakeFileStore();
   const platform = {
@@ -55,7 +58,7 @@ export async function createTestPlatform({
       firstWeekday,
     }),
     saveDialog: createFakeSaveDialog(fileStore),
-    sqlDriver: createFakeSqlDriver(new Database()),
+    sqlDriver: createFakeSqlDriver(database ?? new sqlJs.Database()),
     systemAppearance: createFakeSystemAppearance(),
     DatePicker: FakeDatePicker,
     MediaPlayer: FakeMediaPlayer,

@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App, createAppRuntime} from '../../src/app';
+import {APP_START_MARK} from './appStartMark';
 import {NotificationBanner} from './panel/NotificationBanner';
 import {PreviewPanel} from './panel/PreviewPanel';
 import {applyRequestedReset} from './platform/browserStorage';
@@ -35,6 +36,7 @@ export async function startPreview(): Promise<void> {
     createBrowserPlatform(window.initialDeviceState),
     loadFonts(),
   ]);
+  performance.mark(APP_START_MARK);
   const runtime = createAppRuntime(platform);
   const controls = installPreviewControls(platform, runtime);
 
