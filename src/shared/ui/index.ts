@@ -19,6 +19,7 @@ export {ScreenContainer} from './layout/ScreenContainer';
 export {ScreenHeader} from './layout/ScreenHeader';
 export {ScrollScreen} from './layout/ScrollScreen';
 export {useBackHandler} from './layout/useBackHandler';
+export {useDiscardGuard} from './layout/useDiscardGuard';
 export {MessageProvider, useMessages} from './messages/MessageProvider';
 export {ActionSheet, type SheetAction} from './overlays/ActionSheet';
 export {ConfirmDialog} from './overlays/ConfirmDialog';

@@ -30,7 +30,8 @@ const SHORTCUTS: {value: Shortcut; label: string}[] = [
 
 export function DueFields({timing, onChange}: DueFieldsProps) {
   const text = strings.editor;
-  const {platform, getTimeContext} = useServices();
+  const services = useServices();
+  const {DatePicker} = services.platform;
   const {now, today, timeZone, formatter} = useDisplayTime();
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
   const [chosenShortcut, setChosenShortcut] = useState<Shortcut>('none');
@@ -60,7 +61,7 @@ export function DueFields({timing, onChange}: DueFieldsProps) {
   function confirmPicker(value: string) {
     setPickerMode(null);
     if (pickerMode === 'date') onChange(changeDate(timing, value, today));
-    else onChange(changeTime(timing, value, getTimeContext()));
+    else onChange(changeTime(timing, value, services.getTimeContext()));
   }
 
   return (
@@ -88,7 +89,7 @@ export function DueFields({timing, onChange}: DueFieldsProps) {
         onClear={timing.time === null ? undefined : () => onChange({...timing, time: null})}
       />
       {pickerMode && (
-        <platform.DatePicker
+        <DatePicker
           mode={pickerMode}
           value={pickerMode === 'date' ? (timing.date ?? today) : (timing.time ?? nextWholeHour)}
           onConfirm={confirmPicker}

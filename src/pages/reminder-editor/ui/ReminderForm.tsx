@@ -11,9 +11,15 @@ import {useDraftAttachments} from '../../../features/attach-file';
 import {createReminder, editReminder} from '../../../features/save-reminder';
 import {strings} from '../../../shared/locale';
 import {useServices} from '../../../shared/services';
-import {AppButton, ConfirmDialog, ScreenHeader, ScrollScreen, useHaptics} from '../../../shared/ui';
+import {
+  AppButton,
+  ConfirmDialog,
+  ScreenHeader,
+  ScrollScreen,
+  useDiscardGuard,
+  useHaptics,
+} from '../../../shared/ui';
 import {DraftAttachmentsSection} from '../../../widgets/attachments';
-import {useDiscardGuard} from '../model/useDiscardGuard';
 import {AlertFields} from './AlertFields';
 import {DueFields} from './DueFields';
 import {RepeatFields} from './RepeatFields';
