@@ -1,2 +1,2 @@
 export {deleteAllData} from './model/deleteAllData';
-export {DeleteAllDataRow} from './ui/DeleteAllDataRow';
+export {DeleteAllDataDialog} from './ui/DeleteAllDataDialog';

@@ -1,6 +1,13 @@
+import type {ServerConnection} from '../../../entities/server-config';
 import type {Database} from '../../../shared/db';
 import type {FileStore, NotificationScheduler} from '../../../shared/platform';
 import type {AppServices} from '../../../shared/services';
+
+/** The part of the sync engine that this feature needs. */
+export interface SyncControl {
+  connection: ServerConnection;
+  runWhilePaused(work: () => Promise<void>): Promise<void>;
+}
 
 async function deleteAllFiles(fileStore: FileStore): Promise<void> {
   for (const {name} of await fileStore.listDirectory('')) await fileStore.deletePath(name);
@@ -23,16 +30,22 @@ async function cancelAllNotifications(scheduler: NotificationScheduler): Promise
   await scheduler.cancelDisplayed((await scheduler.listDisplayed()).map(({id}) => id));
 }
 
-/** Returns the app to a fresh install. After a failure, another call finishes the work. */
-export async function deleteAllData(services: AppServices): Promise<void> {
+/**
+ * Returns the app to a fresh install, and sends nothing to the server. After a failure, another
+ * call finishes the work.
+ */
+export function deleteAllData(services: AppServices, syncControl: SyncControl): Promise<void> {
   const {fileStore, keyValueStore, notificationScheduler} = services.platform;
-  try {
-    // Files go first: on a full disk, the transaction needs their space for its journal.
-    await deleteAllFiles(fileStore);
-    await deleteAllRows(services.database);
-    await keyValueStore.clear();
-    await cancelAllNotifications(notificationScheduler);
-  } finally {
-    services.publishChange('system');
-  }
+  return syncControl.runWhilePaused(async () => {
+    try {
+      await syncControl.connection.disconnect();
+      // Files go before rows: on a full disk, the transaction needs their space for its journal.
+      await deleteAllFiles(fileStore);
+      await deleteAllRows(services.database);
+      await keyValueStore.clear();
+      await cancelAllNotifications(notificationScheduler);
+    } finally {
+      services.publishChange('system');
+    }
+  });
 }

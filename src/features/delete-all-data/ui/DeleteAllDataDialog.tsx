@@ -4,16 +4,26 @@ import {logError} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {useServices} from '../../../shared/services';
 import {ConfirmDialog, TextField, useMessages} from '../../../shared/ui';
-import {deleteAllData} from '../model/deleteAllData';
+import {deleteAllData, type SyncControl} from '../model/deleteAllData';
 
 const text = strings.settings.deleteAll;
 
-export function DeleteAllDataDialog({onClose}: {onClose: () => void}) {
+interface DeleteAllDataDialogProps {
+  syncControl: SyncControl;
+  isServerConnected: boolean;
+  onClose: () => void;
+}
+
+export function DeleteAllDataDialog({
+  syncControl,
+  isServerConnected,
+  onClose,
+}: DeleteAllDataDialogProps) {
   const services = useServices();
   const {clearMessages, showInfo} = useMessages();
   const [typedText, setTypedText] = useState('');
   const deletion = useMutation({
-    mutationFn: () => deleteAllData(services),
+    mutationFn: () => deleteAllData(services, syncControl),
     // A live undo bar would refer to a deleted row.
     onMutate: clearMessages,
     onError: error => logError('deleteAllData', error),
@@ -27,7 +37,7 @@ export function DeleteAllDataDialog({onClose}: {onClose: () => void}) {
       isVisible
       isDanger
       title={text.title}
-      message={text.message}
+      message={isServerConnected ? `${text.message} ${text.serverMessage}` : text.message}
       confirmLabel={strings.common.delete}
       isConfirmDisabled={typedText.trim().toUpperCase() !== text.confirmationWord}
       isBusy={deletion.isPending}

@@ -4,13 +4,13 @@ import {
   SNOOZE_CHOICES_MINUTES,
   useSettings,
 } from '../../../entities/settings';
-import {DeleteAllDataRow} from '../../../features/delete-all-data';
 import {strings} from '../../../shared/locale';
 import {formatDuration, MINUTE_MS} from '../../../shared/time';
 import {OptionRow, ScreenHeader, ScrollScreen, SectionHeading, SwitchRow} from '../../../shared/ui';
 import {useSaveSettings} from '../model/useSaveSettings';
 import {ChoiceRow} from './ChoiceRow';
 import {DefaultAlertTimeRow} from './DefaultAlertTimeRow';
+import {DeleteAllDataRow} from './DeleteAllDataRow';
 
 const text = strings.settings;
 

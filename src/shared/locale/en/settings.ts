@@ -27,7 +27,6 @@ export const settings = {
     shortChoice: (duration: string) => `+${duration}`,
   },
   haptics: 'Haptics',
-  alertCheck: 'Alert check',
   backup: 'Back up to a file',
   restore: 'Restore or import',
   theme: {
@@ -95,7 +94,7 @@ export const settings = {
     message:
       "Every reminder, attachment and setting on this phone is erased, with your history. This can't be undone.",
     serverMessage:
-      "Your server is disconnected and keeps its tasks. Changes that haven't synced are lost.",
+      "Sync is turned off, and your server keeps its tasks. Changes that haven't synced are lost.",
     confirmationWord: 'DELETE',
     fieldLabel: (word: string) => `Type “${word}” to confirm`,
     done: 'All local data was deleted.',
