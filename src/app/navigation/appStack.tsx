@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {AlertCheckPage} from '../../pages/alert-check';
 import {ReminderDetailPage} from '../../pages/reminder-detail';
 import {ReminderEditorPage} from '../../pages/reminder-editor';
+import {ServerConnectionPage} from '../../pages/server-connection';
 import {AboutPage, ThemePage} from '../../pages/settings';
 import {appTabs} from './appTabs';
 
@@ -11,6 +12,7 @@ export const appStack = createNativeStackNavigator({
   screens: {
     Tabs: appTabs,
     AlertCheck: AlertCheckPage,
+    ServerConnection: ServerConnectionPage,
     Theme: ThemePage,
     About: AboutPage,
     ReminderDetail: ReminderDetailPage,

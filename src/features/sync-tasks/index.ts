@@ -7,3 +7,7 @@ export type {SyncProgress} from './model/syncContext';
 export * from './model/syncEngine';
 export * from './model/syncHooks';
 export type {SyncFailureKind, SyncStatus} from './model/syncStatus';
+export {SyncNowRow} from './ui/SyncNowRow';
+export {formatLastSync, summarizeSyncStatus} from './ui/syncSummary';
+export {useIsServerConnected} from './ui/useIsServerConnected';
+export {useSyncNow} from './ui/useSyncNow';

@@ -21,8 +21,7 @@ interface SignInFormOptions {
 export type SignInForm = ReturnType<typeof useSignInForm>;
 
 export function useSignInForm({connection, config, onSignedIn}: SignInFormOptions) {
-  const [initialValues] = useState(() => getInitialValues(config));
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState(() => getInitialValues(config));
   const [errors, setErrors] = useState<SignInErrors>({});
   const [failedSubmission, setFailedSubmission] = useState<SignInErrors | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -57,9 +56,6 @@ export function useSignInForm({connection, config, onSignedIn}: SignInFormOption
     failedSubmission,
     isSubmitting,
     isTwoFactorCodeRequired,
-    isDirty: (['address', 'username', 'password', 'token'] as const).some(
-      field => values[field] !== initialValues[field],
-    ),
     /** The http address that waits for the user to accept the warning. */
     unconfirmedHttpUrl: unconfirmedRequest?.baseUrl ?? null,
 

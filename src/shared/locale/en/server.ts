@@ -20,7 +20,6 @@ export const server = {
   tokenHint:
     'Create one in Vikunja under Settings > API Tokens. Allow projects: read all, read one; and tasks: read all, read one, create, update, delete.',
   connect: 'Connect',
-  connecting: 'Connecting',
   signIn: 'Sign in',
 
   httpWarning: {
@@ -28,13 +27,6 @@ export const server = {
     message: (host: string) =>
       `${host} uses http. Others on the same network could read your sign-in and your reminders.`,
     confirm: 'Continue',
-  },
-
-  discardSignIn: {
-    title: 'Leave without connecting?',
-    message: "What you typed won't be kept.",
-    cancel: 'Stay',
-    confirm: 'Leave',
   },
 
   errors: {
@@ -74,16 +66,18 @@ export const server = {
   formatPermission: (group: string, actions: string[]) =>
     `${group}: ${actions.join(', ').replace(/_/g, ' ')}`,
 
-  signedInTo: (host: string) => `Signed in to ${host}.`,
+  projectIntro: (host: string) =>
+    `Signed in to ${host}. Choose where new reminders go. Tasks from all your projects will show on this phone.`,
   defaultProject: 'Default project',
   defaultProjectHint: 'New reminders go here. Tasks from all your projects show on this phone.',
-  uploadNotice: (reminderCount: number) =>
-    `${formatCount(reminderCount, 'reminder')} on this phone will be uploaded to this project.`,
+  uploadNotice: (reminderCount: number, projectTitle: string) =>
+    `${formatCount(reminderCount, 'reminder')} on this phone will be uploaded to ${projectTitle}.`,
   startSync: 'Start syncing',
 
   connection: 'Connection',
-  account: 'Account',
-  notEncrypted: 'Not encrypted',
+  serverDetails: (version: string, isEncrypted: boolean) =>
+    `Vikunja ${version}${isEncrypted ? '' : ' · not encrypted'}`,
+  signedInWith: {password: 'Signed in with a password', token: 'Signed in with a token'},
   chooseProject: 'Choose one',
   disconnect: 'Disconnect',
   disconnectDialog: {

@@ -1,0 +1,1 @@
+export {ServerConnectionPage} from './ui/ServerConnectionPage';

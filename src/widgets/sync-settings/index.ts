@@ -1,0 +1,1 @@
+export {SyncSettingsSection} from './ui/SyncSettingsSection';
