@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {PermissionBanner} from '../../../features/schedule-alerts';
+import {useIsServerConnected} from '../../../features/sync-tasks';
 import {parseSearchTerms} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
@@ -13,6 +14,12 @@ import {
   SearchField,
   useBackHandler,
 } from '../../../shared/ui';
+import {
+  MassDeletionBanner,
+  SignInBanner,
+  SyncIndicator,
+  SyncRefreshControl,
+} from '../../../widgets/sync-status';
 import {useActiveList} from '../model/useActiveList';
 import {CaptureBar} from './CaptureBar';
 import {ReminderList} from './ReminderList';
@@ -26,6 +33,7 @@ export function ActiveListPage() {
   const terms = useMemo(() => parseSearchTerms(deferredSearchText), [deferredSearchText]);
   const listQuery = useActiveList(terms);
   const items = listQuery.data;
+  const isServerConnected = useIsServerConnected();
   const isSearching = searchText !== null;
   useBackHandler(isSearching, () => setSearchText(null));
 
@@ -40,7 +48,8 @@ export function ActiveListPage() {
         <ReminderList
           items={items}
           terms={terms}
-          header={isSearching ? null : <PermissionBanner />}
+          header={isSearching ? null : <Banners />}
+          isServerConnected={isServerConnected}
           onEndReached={() => void listQuery.fetchNextPage({cancelRefetch: false})}
         />
       );
@@ -55,9 +64,14 @@ export function ActiveListPage() {
     return (
       <>
         <ScrollView style={styles.banner}>
-          <PermissionBanner />
+          <Banners />
         </ScrollView>
-        <EmptyState icon="bell" {...text.empty} action={action} />
+        <EmptyState
+          icon="bell"
+          {...text.empty}
+          action={action}
+          refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
+        />
       </>
     );
   }
@@ -70,10 +84,17 @@ export function ActiveListPage() {
     />
   );
 
+  const headerActions = (
+    <>
+      <SyncIndicator />
+      {searchButton}
+    </>
+  );
+
   return (
     <ScreenContainer
       presentation="tab"
-      header={<ScreenHeader title={text.title} actions={searchButton} />}
+      header={<ScreenHeader title={text.title} actions={headerActions} />}
       footer={<CaptureBar isHidden={isSearching} />}
     >
       {isSearching && (
@@ -90,7 +111,18 @@ export function ActiveListPage() {
   );
 }
 
+function Banners() {
+  return (
+    <>
+      <PermissionBanner />
+      <SignInBanner style={styles.syncBanner} />
+      <MassDeletionBanner style={styles.syncBanner} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: {flexGrow: 0, flexShrink: 0, maxHeight: '60%'},
+  syncBanner: {marginHorizontal: spacing.gutter, marginVertical: spacing.sm},
   search: {marginHorizontal: spacing.gutter, marginVertical: spacing.sm},
 });

@@ -7,6 +7,7 @@ import {useDeleteAction} from '../../../features/delete-reminder';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
 import {SectionHeading} from '../../../shared/ui';
+import {SyncRefreshControl} from '../../../widgets/sync-status';
 import type {ActiveReminder} from '../api/activeListQueries';
 import type {ActiveListItem} from '../model/useActiveList';
 import {ReminderRow, type RowActions} from './ReminderRow';
@@ -18,7 +19,7 @@ interface ReminderListProps {
   terms: readonly string[];
   /** Scrolls away with the rows. */
   header: ReactElement | null;
-  isServerConnected?: boolean;
+  isServerConnected: boolean;
   onEndReached: () => void;
 }
 
@@ -30,7 +31,7 @@ export function ReminderList({
   items,
   terms,
   header,
-  isServerConnected = false,
+  isServerConnected,
   onEndReached,
 }: ReminderListProps) {
   const navigation = useNavigation();
@@ -78,6 +79,7 @@ export function ReminderList({
           )
         }
         ListHeaderComponent={header}
+        refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
         onEndReached={onEndReached}
         onEndReachedThreshold={0.5}
         // The default keeps the first visible row still, which hides a row added above it.

@@ -15,6 +15,12 @@ import {
   useHaptics,
 } from '../../../shared/ui';
 import {SavedAttachmentsSection} from '../../../widgets/attachments';
+import {
+  ChangeFailureBanner,
+  ConflictTexts,
+  ProjectRow,
+  SyncTag,
+} from '../../../widgets/reminder-sync';
 import {CompletionList} from './CompletionList';
 import {NotesSection} from './NotesSection';
 import {ScheduleRows} from './ScheduleRows';
@@ -77,7 +83,10 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
       <AppText selectable role="heading" variant="detailTitle">
         {reminder.title}
       </AppText>
-      <StatusTags reminder={reminder} />
+      <StatusTags reminder={reminder}>
+        <SyncTag reminder={reminder} />
+      </StatusTags>
+      <ChangeFailureBanner reminderId={reminder.id} />
       <ScheduleRows reminder={reminder} />
       <SnoozeRow reminder={reminder} />
       {reminder.repeatRule && isWritable && !isDone && (
@@ -88,7 +97,9 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
           onPress={() => leaveWithAction(() => skipCurrentOccurrence(reminder))}
         />
       )}
+      <ProjectRow reminderId={reminder.id} />
       {reminder.notes !== '' && <NotesSection notes={reminder.notes} />}
+      <ConflictTexts reminder={reminder} />
       <SavedAttachmentsSection reminderId={reminder.id} />
       {reminder.repeatRule && <CompletionList reminderId={reminder.id} />}
     </ScrollScreen>

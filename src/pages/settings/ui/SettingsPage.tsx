@@ -7,6 +7,7 @@ import {
 import {strings} from '../../../shared/locale';
 import {formatDuration, MINUTE_MS} from '../../../shared/time';
 import {OptionRow, ScreenHeader, ScrollScreen, SectionHeading, SwitchRow} from '../../../shared/ui';
+import {SyncSettingsSection} from '../../../widgets/sync-settings';
 import {useSaveSettings} from '../model/useSaveSettings';
 import {ChoiceRow} from './ChoiceRow';
 import {DefaultAlertTimeRow} from './DefaultAlertTimeRow';
@@ -73,6 +74,8 @@ export function SettingsPage() {
         formatChoice={text.onTimeGrace.choice}
         onChange={onTimeGraceMinutes => saveChanges({onTimeGraceMinutes})}
       />
+
+      <SyncSettingsSection />
 
       <SectionHeading title={text.sections.data} />
       <DeleteAllDataRow />

@@ -1,10 +1,10 @@
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, type ScrollViewProps} from 'react-native';
 import {spacing} from '../../theme';
 import {AppButton, type AppButtonProps} from '../controls/AppButton';
 import {AppIcon, type IconName} from '../icon/AppIcon';
 import {AppText} from '../text/AppText';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: IconName;
   title: string;
   message?: string;
@@ -14,10 +14,14 @@ interface EmptyStateProps {
 const shortWindowHeight = 640;
 
 /** An empty, no-results or error state. It fills its parent, and scrolls when it does not fit. */
-export function EmptyState({icon, title, message, action}: EmptyStateProps) {
+export function EmptyState({icon, title, message, action, refreshControl}: EmptyStateProps) {
   const isWindowShort = useWindowDimensions().height < shortWindowHeight;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <AppIcon name={icon} size={isWindowShort ? 64 : 96} />
       <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
         {title}
