@@ -30,7 +30,7 @@ test('says where the reminder went', async ({page}) => {
   await getField(page).fill('Dentist 5 may');
   await getButton(page, 'Save reminder').click();
 
-  await expect(page.getByRole('status')).toContainText('Added “Dentist” for Wed 5 May');
+  await expect(page.getByRole('status')).toContainText('Added for Wed 5 May: “Dentist”');
 });
 
 test('saves once on a double Enter', async ({app, page}) => {

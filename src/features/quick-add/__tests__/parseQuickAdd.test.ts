@@ -104,6 +104,18 @@ const DATES_AND_TIMES = parseTable(`
   MOT May 5th 10:30 => MOT | 2027-05-05 10:30
   MOT on the 5th of May => MOT | 2027-05-05
   MOT sat 6 march => MOT | 2027-03-06
+  MOT by April 15 => MOT | 2027-04-15
+  MOT Wed., Jan. 20 => MOT | 2027-01-20
+  MOT 5 May 14:00 => MOT | 2027-05-05 14:00
+  Dec 31 11:59pm cheer => cheer | 2027-12-31 23:59
+  Send deck before friday => Send deck | 2027-01-15
+  Send deck by EOD => Send deck | 2027-01-11 17:00
+  Send deck by the end of the week => Send deck | 2027-01-15
+  Call plumber at five => Call plumber | 2027-01-11 17:00
+  Call plumber at half past 5 => Call plumber | 2027-01-11 17:30
+  Taxi tonight at 1 => Taxi | 2027-01-12 01:00
+  Taxi friday night at 1 => Taxi | 2027-01-16 01:00
+  Tax 25/12 => Tax | 2027-12-25
   MOT 3 jan => MOT | 2028-01-03
   MOT 11 jan => MOT | 2027-01-11
   Party 29 feb => Party | 2028-02-29
@@ -159,6 +171,7 @@ const REPEATS = parseTable(`
   monthly Rent on the 31st => Rent | 2027-01-31 | monthly 31
   Rent on the 1st of every month => Rent | 2027-02-01 | monthly 1
   Rent first of each month 9am => Rent | 2027-02-01 09:00 | monthly 1
+  Rent due 1st monthly => Rent | 2027-02-01 | monthly 1
   Rent every 15th => Rent | 2027-01-15 | monthly 15
   Rent last day of every month => Rent | 2027-01-31 | monthly 31
   Rent every month => Rent | 2027-01-11 | monthly 11
@@ -219,6 +232,9 @@ const PLAIN_TITLES = `
   Run for 30 minutes
   Book 3 days off
   Do it now
+  Sign in a second account
+  Look at five houses
+  Log in 5 times
   Notes from yesterday
   Receipt 3/4/2020
   Party 31 feb

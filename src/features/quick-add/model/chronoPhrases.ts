@@ -18,7 +18,8 @@ const DAY_FIRST_PARSER = new Chrono({parsers: GB.parsers, refiners: []});
 const NOON_MS = 12 * HOUR_MS;
 const MAX_YEAR = 2999;
 /** chrono-node also reads "for 20 min" and "3 days" as offsets, which in a title are durations. */
-const FUTURE_OFFSET = /^(?:in|within|next (?:month|year)$|(?:the )?day after)|(?:from now|later)$/i;
+const FUTURE_OFFSET =
+  /^(?:in (?!a second)|within|next (?:month|year)$|(?:the )?day after)|(?:from now|later)$/i;
 const NAMED_DAY = /^(?:today|tomorrow|tmrw?|end of .*month)$/i;
 
 type ChronoMeaning = PhraseMeaning & Pick<Phrase, 'positions'>;
@@ -95,13 +96,25 @@ function parseResult(result: ParsedResult, context: ParseContext): ChronoMeaning
   return start.isCertain('hour') ? parseTimeOfDay(result) : null;
 }
 
+function isNumericDate(result: ParsedResult): boolean {
+  return result.start.tags().has('parser/SlashDateFormatParser');
+}
+
+/** Only numeric dates follow the locale: the day-first parser reads "April 15" as a year. */
+function runChrono(text: string, {today, languageTag}: ParseContext): ParsedResult[] {
+  // The reference is noon of the phone's date, as UTC. No result depends on the zone of Date.
+  const reference = {instant: new Date(getUtcMidnight(today) + NOON_MS), timezone: 0};
+  const results = MONTH_FIRST_PARSER.parse(text, reference);
+  if (!results.some(isNumericDate) || writesMonthFirst(languageTag)) return results;
+  return [
+    ...results.filter(result => !isNumericDate(result)),
+    ...DAY_FIRST_PARSER.parse(text, reference).filter(isNumericDate),
+  ];
+}
+
 /** Finds calendar dates, times of day and offsets such as "in 20 min". Results can overlap. */
 export function findChronoPhrases(text: string, context: ParseContext): Phrase[] {
-  const isMonthFirst = /\d[/.-]\d/.test(text) && writesMonthFirst(context.languageTag);
-  // The reference is noon of the phone's date, as UTC. No result depends on the zone of Date.
-  const reference = {instant: new Date(getUtcMidnight(context.today) + NOON_MS), timezone: 0};
-  const results = (isMonthFirst ? MONTH_FIRST_PARSER : DAY_FIRST_PARSER).parse(text, reference);
-  return results.flatMap(result => {
+  return runChrono(text, context).flatMap(result => {
     const meaning = parseResult(result, context);
     const end = result.index + result.text.trimEnd().length;
     return meaning ? [{...meaning, start: result.index, end}] : [];

@@ -9,10 +9,11 @@ import {
   type ParseContext,
   type PhraseMeaning,
 } from './phrase';
-import {ORDINAL, parseWeekday, PERIOD, WEEKDAY} from './vocabulary';
+import {COUNT, ORDINAL, parseCount, parseWeekday, PERIOD, WEEKDAY} from './vocabulary';
 
 const SUNDAY = 0;
 const MONDAY = 1;
+const FRIDAY = 5;
 const SATURDAY = 6;
 /** A number before one of these words is not a quantity. */
 const FUNCTION_WORD = '(?:with|in|at|for|about|to|on|and|re)';
@@ -83,6 +84,7 @@ export const DAY_RULES: readonly GrammarRule[] = [
     parse: (_, {today}) => ({date: {type: 'date', date: addDays(today, 1)}}),
   },
   {pattern: `(?:on )?the ${ORDINAL}`, parse: parseDayOfMonth, positions: OUTSIDE_TITLE},
+  {pattern: `(?:due|on|by) ${ORDINAL}`, parse: parseDayOfMonth, positions: AFTER_TITLE},
   {pattern: ORDINAL, parse: parseDayOfMonth, positions: ['afterPhrase']},
   {
     pattern: `this (${PERIOD})|tonight|tonite`,
@@ -93,6 +95,23 @@ export const DAY_RULES: readonly GrammarRule[] = [
   },
   {pattern: `(?:in the|at) (${PERIOD})s?`, parse: parsePeriod, positions: OUTSIDE_TITLE},
   {pattern: `(${PERIOD})s?`, parse: parsePeriod, positions: ['afterPhrase']},
+  {
+    pattern: '(?:the )?end of (?:the |this )?week',
+    parse: (_, {today}) => ({date: {type: 'date', date: findWeekdayOnOrAfter(today, FRIDAY)}}),
+  },
+  {
+    pattern: 'eod|(?:the )?end of (?:the )?day',
+    parse: () => ({time: {hour: 17, minute: 0, isAmbiguous: false}}),
+  },
+  {
+    pattern: `(?:at )?(half|quarter) past (${COUNT})|at (?!\\d)(${COUNT})`,
+    parse([fraction, firstHour, secondHour = '']) {
+      const hour = parseCount(firstHour || secondHour);
+      const minute = {half: 30, quarter: 15}[fraction ?? ''] ?? 0;
+      return hour >= 1 && hour <= 12 ? {time: {hour, minute, isAmbiguous: true}} : null;
+    },
+    positions: OUTSIDE_TITLE,
+  },
   {pattern: 'noon|midday', parse: () => ({time: {hour: 12, minute: 0, isAmbiguous: false}})},
   // The last minute of the named day, so that "friday midnight" stays on Friday.
   {

@@ -6,14 +6,14 @@ import {REPEAT_RULES} from './repeatGrammar';
 /** Quoted text, links and addresses are never dates. */
 const LITERAL_TEXT = /"[^"]*"|“[^”]*”|\S+:\/\/\S+|\w@\S+\.\S+/g;
 const WORD_START = /(?:^|[\s(,@])$/;
-const WORD_END = /^(?:$|[\s),;!?]|[.:](?:$|\s|\.))/;
+const WORD_END = /^(?:$|[\s),;!?]|[.:](?:$|[\s.,]))/;
 const SEPARATOR = /^[\s,.;:!?()–—-]*$/;
 /** Words that belong to the phrase after them. */
 const CONNECTOR =
-  /(?:^|\s)((?:(?:due|starting|starts) (?:on |at |by |from )?|(?:on|at|by|around) |@ ?)(?:the )?|the )$/i;
+  /(?:^|\s)((?:(?:due|starting|starts) (?:on |at |by |from )?|(?:on|at|by|before|around) |@ ?)(?:the )?|the )$/i;
 /** After these words, a day is the reminder's subject and not its due date. */
 const SUBJECT_PREFIX =
-  /(?:^|\s)(?:an?|the|my|our|your|his|her|their|some|for|about|of|from|since|until|till|before|after|last|past|black|good|cyber) $/i;
+  /(?:^|\s)(?:an?|the|my|our|your|his|her|their|some|for|about|of|from|since|until|till|after|last|past|black|good|cyber) $/i;
 
 /** Returns the text to search, with single spaces, and the index in `line` of each character. */
 function buildSearchText(line: string): {text: string; lineIndexes: number[]} {

@@ -32,7 +32,7 @@ function joinWeekdayAndDate(line: string, phrases: Phrase[]): Phrase[] {
       !previous.repeat &&
       phrase.date !== undefined &&
       phrase.date.type !== 'weekday' &&
-      /^[\s,]*$/.test(line.slice(previous.end, phrase.start));
+      /^[\s,.]*$/.test(line.slice(previous.end, phrase.start));
     if (describesPhrase) joined[joined.length - 1] = {...phrase, start: previous.start};
     else joined.push(phrase);
   }

@@ -34,8 +34,14 @@ const TIME_BY_PERIOD: Record<DayPeriod, LocalTime> = {
 /** Without am or pm, the hours up to this one are in the afternoon. */
 const LAST_AFTERNOON_HOUR = 6;
 
-function resolveHour({hour, isAmbiguous}: ClockTime, period: DayPeriod | undefined): number {
-  if (!isAmbiguous || hour === 12) return hour;
+/** "Friday night at 1" is early on Saturday. */
+function isAfterMidnight(time: ClockTime | undefined, period: DayPeriod | undefined): boolean {
+  return period === 'night' && time !== undefined && time.hour < 5;
+}
+
+function resolveHour(time: ClockTime, period: DayPeriod | undefined): number {
+  const {hour, isAmbiguous} = time;
+  if (!isAmbiguous || hour === 12 || isAfterMidnight(time, period)) return hour;
   const isAfternoon = period ? period !== 'morning' : hour <= LAST_AFTERNOON_HOUR;
   return isAfternoon ? hour + 12 : hour;
 }
@@ -112,7 +118,10 @@ export function resolveTiming(meaning: PhraseMeaning, context: ParseContext): Ti
   const earliestDate = time
     ? getNextDateOfTime(time, context)
     : addDays(context.today, Number(skipsToday));
-  const date = dateValue ? resolveDate(dateValue, earliestDate) : earliestDate;
+  const dayOffset = isAfterMidnight(meaning.time, meaning.period) ? 1 : 0;
+  const date = dateValue
+    ? addDays(resolveDate(dateValue, addDays(earliestDate, -dayOffset)), dayOffset)
+    : earliestDate;
   const repeatRule = resolveRule(repeat, date);
 
   // A repeat on the 31st starts with a shorter month's last day, unless a start date was named.

@@ -3,7 +3,7 @@ import {buildSchedule, formatDue, formatRepeatLabel} from '../../../entities/rem
 import {strings} from '../../../shared/locale';
 import {useDisplayTime} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
-import {AppText, DismissibleChip} from '../../../shared/ui';
+import {DismissibleChip, InlineError} from '../../../shared/ui';
 import type {QuickAddResult, RecognizedPhrase} from '../model/parseQuickAdd';
 
 interface QuickAddChipsProps {
@@ -33,9 +33,9 @@ export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
         />
       )}
       {unsupportedRepeatText !== null && (
-        <AppText variant="metadata" color="textSecondary" style={styles.note}>
-          {text.unsupportedRepeat(unsupportedRepeatText)}
-        </AppText>
+        <View style={styles.note}>
+          <InlineError message={text.unsupportedRepeat(unsupportedRepeatText)} />
+        </View>
       )}
     </View>
   );
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  note: {width: '100%', paddingVertical: spacing.xs},
+  note: {width: '100%', paddingBottom: spacing.xs},
 });

@@ -112,8 +112,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingStart: 9,
     paddingEnd: spacing.xs,
   },
-  copy: {color: 'transparent'},
+  // Not transparent, which Android treats as unset and draws in black.
+  copy: {color: colors.fillSubtle},
   mark: {
+    // Android draws an underline in the text's color.
+    color: Platform.OS === 'android' ? colors.strokeMuted : colors.fillStrong,
     backgroundColor: colors.fillStrong,
     textDecorationLine: 'underline',
     textDecorationColor: colors.foreground,

@@ -5,8 +5,8 @@ export const quickAdd = {
   openEditor: 'Open in editor',
   repeatFrom: (repeat: string, date: string) => `${repeat} · ${date}`,
   unsupportedRepeat: (words: string) => `Bitbell can't repeat “${words}”. It stays in the title.`,
-  added: (title: string, due: string) => `Added “${title}” for ${due}`,
-  addedWithoutDate: (title: string) => `Added “${title}” with no date`,
+  added: (title: string, due: string) => `Added for ${due}: “${title}”`,
+  addedWithoutDate: (title: string) => `Added with no date: “${title}”`,
   view: 'View',
   saveFailed: "That wasn't saved. Check your free storage and try again.",
 };
