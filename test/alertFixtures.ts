@@ -1,5 +1,5 @@
 import {createTestDevice, type TestDevice} from './createTestDevice';
-import type {TestPlatformOptions} from './createTestPlatform';
+
 import {EMPTY_TIMING, type ReminderDraft, type Timing} from '../src/entities/reminder';
 import {createReminder} from '../src/features/save-reminder';
 
@@ -10,7 +10,7 @@ export const parseUtc = (dateTime: string) => Date.parse(`${dateTime.replace(' '
 export const formatUtc = (timestamp: number) =>
   new Date(timestamp).toISOString().slice(0, 16).replace('T', ' ');
 
-export async function createPermittedDevice(options?: TestPlatformOptions) {
+export async function createPermittedDevice(options?: Parameters<typeof createTestDevice>[0]) {
   const device = await createTestDevice(options);
   device.platform.notificationScheduler.setSystemStatus({permission: 'granted'});
   await refillAlerts(device);

@@ -43,7 +43,7 @@ export function SettingsPage() {
       />
       <OptionRow
         icon="alertCheck"
-        title={strings.alerts.check.title}
+        title={text.alertCheck}
         hasChevron
         onPress={() => navigation.navigate('AlertCheck')}
       />
