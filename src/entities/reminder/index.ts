@@ -1,3 +1,4 @@
+export * from './api/dueTimeZone';
 export * from './api/reminderRepository';
 export * from './api/reminderRow';
 export * from './lib/formatAlertOptions';

@@ -1,15 +1,7 @@
-import {computeDueAt} from '../../../entities/reminder';
-import {
-  buildPlaceholders,
-  MAX_SQL_PARAMETERS,
-  readMetadata,
-  writeMetadata,
-  type SqlExecutor,
-} from '../../../shared/db';
+import {computeDueAt, readDueTimeZone, writeDueTimeZone} from '../../../entities/reminder';
+import {buildPlaceholders, MAX_SQL_PARAMETERS, type SqlExecutor} from '../../../shared/db';
 import {splitIntoChunks} from '../../../shared/lib';
 import type {AppServices} from '../../../shared/services';
-
-const TIME_ZONE_KEY = 'timeZone';
 
 interface WallClockRow {
   id: string;
@@ -55,9 +47,9 @@ async function recomputeDueTimes(transaction: SqlExecutor, timeZone: string): Pr
  */
 export async function applyTimeZone(services: AppServices): Promise<void> {
   const {timeZone} = services.getTimeContext();
-  if ((await readMetadata(services.database, TIME_ZONE_KEY)) === timeZone) return;
+  if ((await readDueTimeZone(services.database)) === timeZone) return;
   await services.commitChange(async transaction => {
     await recomputeDueTimes(transaction, timeZone);
-    await writeMetadata(transaction, TIME_ZONE_KEY, timeZone);
+    await writeDueTimeZone(transaction, timeZone);
   }, 'system');
 }

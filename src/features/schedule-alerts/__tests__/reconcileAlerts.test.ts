@@ -130,7 +130,7 @@ describe('triggers', () => {
   it('refills when the database refuses writes', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
     const device = await createPermittedDevice();
-    device.platform.sqlDriver.failNextWrite({pattern: /INSERT INTO alert_times/});
+    device.platform.sqlDriver.failNextWrite({pattern: /INTO metadata/});
     await addReminder(device, TODAY_AT_SIX);
     expect(listScheduledTimes(device)).toEqual(['2027-01-11 18:00']);
     warn.mockRestore();

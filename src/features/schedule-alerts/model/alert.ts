@@ -62,7 +62,10 @@ export function createAlertContext(settings: AlertSettings): AlertContext {
 }
 
 /** Soonest first. The id breaks ties, so that the plan is the same on every run. */
-export function compareAlerts(first: PlanEntry, second: PlanEntry): number {
+export function compareAlerts(
+  first: Pick<PlanEntry, 'id' | 'fireAt'>,
+  second: Pick<PlanEntry, 'id' | 'fireAt'>,
+): number {
   return (
     first.fireAt - second.fireAt || Number(first.id > second.id) - Number(first.id < second.id)
   );

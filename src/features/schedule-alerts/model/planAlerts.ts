@@ -45,6 +45,14 @@ function takeNearestAlerts(
   return alerts;
 }
 
+/** Returns the nearest due or snoozed alert that no plan has room for. Nothing later is planned. */
+export function findFirstOmittedAlert(
+  reminders: readonly AlertSource[],
+  context: AlertContext,
+): ReminderAlert | undefined {
+  return takeNearestAlerts(reminders, 'first', PLAN_CAPACITY + 1, context)[PLAN_CAPACITY];
+}
+
 /** Fires just after the last planned alert, which leaves time to open the app before the next. */
 function buildRefillNotice(planned: ReminderAlert[], omitted: ReminderAlert[]): RefillNotice {
   const lastPlannedAt = Math.max(...planned.map(alert => alert.fireAt));

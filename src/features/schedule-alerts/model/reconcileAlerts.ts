@@ -2,11 +2,12 @@ import {readSettings} from '../../../entities/settings';
 import {logError} from '../../../shared/lib';
 import type {AppPlatform, DisplayedNotification} from '../../../shared/platform';
 import {readDisplayTime, type AppServices, type DisplayTime} from '../../../shared/services';
-import {findSourcesById, listPlanSources} from '../api/alertSources';
+import {findSourcesById} from '../api/alertSources';
 import {listDeliveredTriggers, readTriggerLog, updateTriggerLog} from '../api/triggerLog';
 import {buildRequest} from '../lib/buildRequest';
 import {createAlertContext, type AlertContext, type PlanEntry, type ReminderAlert} from './alert';
 import {diffTriggers, listObsoleteIds, MIN_TRIGGER_DELAY_MS} from './diffNotifications';
+import {listPlanSources} from './listPlanSources';
 import {MAX_TRIGGER_COUNT, planAlerts} from './planAlerts';
 import {findOpenAlert} from './reminderAlerts';
 
@@ -68,7 +69,9 @@ export async function reconcileAlerts(
   const deliveredIds = new Set(delivered.map(trigger => trigger.id));
   const context = createAlertContext({now, timeZone, defaultAlertTime, deliveredIds});
 
-  const sources = await listPlanSources(database, context);
+  const sources = await database.runTransaction(transaction =>
+    listPlanSources(transaction, context),
+  );
   let plan = planAlerts(sources, context);
   const plannedIds = new Set(plan.map(entry => entry.id));
   const unplanned = scheduled.filter(trigger => !plannedIds.has(trigger.id));
