@@ -82,8 +82,9 @@ export function createFakeArchiver(fileStore: FakeFileStore): Archiver {
     async extractArchive(archivePath, outputDirectory, options = {}) {
       reportProgress(0, options);
       const archive = fileStore.readBytes(archivePath);
-      const entries = readEntries(archive);
-      const contentByPath = unzipSync(archive);
+      const isSelected = (path: string) => options.entryPaths?.includes(path) ?? true;
+      const entries = readEntries(archive).filter(({path}) => isSelected(path));
+      const contentByPath = unzipSync(archive, {filter: ({name}) => isSelected(name)});
       for (const [index, {path, checksum, isSymbolicLink}] of entries.entries()) {
         const outputPath = `${outputDirectory}/${normalizeEntryPath(path)}`;
         const content = contentByPath[path];

@@ -1,3 +1,4 @@
+import {strFromU8} from 'fflate';
 import type {DirectoryEntry, FileStore, StoragePath} from '../../src/shared/platform';
 
 export interface FakeFileStore extends FileStore {
@@ -89,9 +90,8 @@ export function createFakeFileStore({
       }
       return [...entries.values()];
     },
-    // Like react-native-fs, this keeps a byte order mark and rejects invalid UTF-8.
-    readText: async path =>
-      new TextDecoder('utf-8', {fatal: true, ignoreBOM: true}).decode(readBytes(path)),
+    readText: async path => new TextDecoder('utf-8', {ignoreBOM: true}).decode(readBytes(path)),
+    readByteString: async path => strFromU8(readBytes(path), true),
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
     async appendText(path, text) {
       const existingBytes = files.get(path) ?? new Uint8Array();

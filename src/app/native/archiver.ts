@@ -30,10 +30,10 @@ export const archiver: Archiver = {
       .map(entry => ({path: entry.path, sizeBytes: entry.size}));
   },
 
-  async extractArchive(archivePath, outputDirectory, {onProgress, signal} = {}) {
+  async extractArchive(archivePath, outputDirectory, {onProgress, signal, entryPaths} = {}) {
     const source = resolveAbsolutePath(archivePath);
     const target = resolveAbsolutePath(outputDirectory);
     await createDirectory(target);
-    await runWithProgress(() => unzip(source, target, {signal}), onProgress);
+    await runWithProgress(() => unzip(source, target, {signal, entries: entryPaths}), onProgress);
   },
 };

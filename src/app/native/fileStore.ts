@@ -78,6 +78,9 @@ export const fileStore: FileStore = {
 
   readText: async path => readFile(resolveAbsolutePath(path)),
 
+  // The library decodes 'ascii' as Latin-1.
+  readByteString: async path => readFile(resolveAbsolutePath(path), 'ascii'),
+
   writeText: async (path, text) => writeFile(await prepareDestination(path), text),
 
   async appendText(path, text) {

@@ -21,7 +21,10 @@ export interface FileStore {
   getFileSize(path: StoragePath): Promise<number | null>;
   /** Returns no entries when the directory does not exist. */
   listDirectory(path: StoragePath): Promise<DirectoryEntry[]>;
+  /** Decodes UTF-8. An invalid sequence becomes U+FFFD, and a byte order mark stays. */
   readText(path: StoragePath): Promise<string>;
+  /** Returns one character, from U+0000 to U+00FF, for each byte. */
+  readByteString(path: StoragePath): Promise<string>;
   writeText(path: StoragePath, text: string): Promise<void>;
   appendText(path: StoragePath, text: string): Promise<void>;
   getFreeBytes(): Promise<number>;
@@ -68,6 +71,11 @@ export interface ArchiveOptions {
   signal?: AbortSignal;
 }
 
+export interface ExtractOptions extends ArchiveOptions {
+  /** The entries to extract. Defaults to all. */
+  entryPaths?: string[];
+}
+
 /** ZIP operations that stream outside JavaScript memory. */
 export interface Archiver {
   /** Archives the content of `sourceDirectory`, without the directory's own name. */
@@ -82,6 +90,6 @@ export interface Archiver {
   extractArchive(
     archivePath: StoragePath,
     outputDirectory: StoragePath,
-    options?: ArchiveOptions,
+    options?: ExtractOptions,
   ): Promise<void>;
 }

@@ -63,6 +63,17 @@ it('cancels the native operation on abort', async () => {
   expect(nativeModule.cancel).toHaveBeenCalled();
 });
 
+it('extracts only the selected entries', async () => {
+  await archiver.extractArchive('backup.zip', 'restore', {entryPaths: ['manifest.json']});
+
+  expect(nativeModule.unzip).toHaveBeenCalledWith(
+    `${storagePath}/backup.zip`,
+    `${storagePath}/restore`,
+    'UTF-8',
+    ['manifest.json'],
+  );
+});
+
 it('rejects an archive that the library refuses to extract', async () => {
   nativeModule.unzip.mockRejectedValue({code: 'ERR_UNSAFE_PATH'});
 

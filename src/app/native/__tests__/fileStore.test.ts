@@ -77,6 +77,12 @@ it('appends to a file in a new directory', async () => {
   expect(await fileStore.readText('a/b/log.txt')).toBe('one two');
 });
 
+it('reads one character for each byte', async () => {
+  await fileStore.writeText('a.ics', 'é');
+
+  expect(await fileStore.readByteString('a.ics')).toBe('\xc3\xa9');
+});
+
 it('excludes a written file from iCloud backup', async () => {
   await fileStore.writeText('private/a.txt', 'text');
 

@@ -16,7 +16,8 @@ export const contentUris = new Map();
 export const exists = async path => fs.existsSync(path);
 export const stat = async path => ({size: fs.statSync(path).size});
 export const unlink = async path => fs.rmSync(path, {recursive: true});
-export const readFile = async path => fs.readFileSync(path, 'utf8');
+export const readFile = async (path, encoding) =>
+  fs.readFileSync(path, encoding === 'ascii' ? 'latin1' : 'utf8');
 export const writeFile = async (path, text) => fs.writeFileSync(path, text);
 export const appendFile = async (path, text) => fs.appendFileSync(path, text);
 export const getFSInfo = async () => ({freeSpace: 123, totalSpace: 456});
