@@ -1,4 +1,6 @@
+import {deleteTransferDirectory} from '../../entities/data-transfer';
 import {createServerConnection, type ServerConnection} from '../../entities/server-config';
+import {rollBackSettings} from '../../entities/settings';
 import {deleteOrphanFiles} from '../../features/attach-file';
 import {finishDeletions} from '../../features/delete-reminder';
 import {applyTimeZone} from '../../features/reschedule-reminder';
@@ -37,6 +39,8 @@ export async function startAppSession(
     logError('finishDeletions', error),
   );
   await deleteOrphanFiles(services).catch(error => logError('deleteOrphanFiles', error));
+  await rollBackSettings(services);
+  await deleteTransferDirectory(platform.fileStore);
 
   // Separate tasks: alerts read wall-clock values, so a failed zone update does not stop them.
   const timeZoneTask = createCoalescedTask('applyTimeZone', () => applyTimeZone(services));
