@@ -9,6 +9,7 @@ import {formatDuration, MINUTE_MS} from '../../../shared/time';
 import {OptionRow, ScreenHeader, ScrollScreen, SectionHeading, SwitchRow} from '../../../shared/ui';
 import {SyncSettingsSection} from '../../../widgets/sync-settings';
 import {useSaveSettings} from '../model/useSaveSettings';
+import {BackupRows} from './BackupRows';
 import {ChoiceRow} from './ChoiceRow';
 import {DefaultAlertTimeRow} from './DefaultAlertTimeRow';
 import {DeleteAllDataRow} from './DeleteAllDataRow';
@@ -78,6 +79,7 @@ export function SettingsPage() {
       <SyncSettingsSection />
 
       <SectionHeading title={text.sections.data} />
+      <BackupRows />
       <DeleteAllDataRow />
 
       <SectionHeading title={text.sections.app} />

@@ -1,0 +1,32 @@
+import {useEffect, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppButton,
+  EmptyState,
+  ScreenContainer,
+  useHaptics,
+  type AppButtonProps,
+  type IconName,
+} from '../../../shared/ui';
+
+interface TransferResultScreenProps {
+  header: ReactNode;
+  icon: IconName;
+  title: string;
+  message: string;
+  action: Pick<AppButtonProps, 'label' | 'onPress'>;
+}
+
+export function TransferResultScreen({header, action, ...content}: TransferResultScreenProps) {
+  const triggerHaptic = useHaptics();
+  useEffect(() => triggerHaptic('success'), [triggerHaptic]);
+  return (
+    <ScreenContainer header={header} footer={<AppButton {...action} />}>
+      <View role="status" aria-live="polite" style={styles.container}>
+        <EmptyState {...content} />
+      </View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({container: {flex: 1}});
