@@ -5,8 +5,8 @@ import {AlertCheckPage} from '../../pages/alert-check';
 import {BackupPage} from '../../pages/backup';
 import {ReminderDetailPage} from '../../pages/reminder-detail';
 import {ReminderEditorPage} from '../../pages/reminder-editor';
-import {ServerConnectionPage} from '../../pages/server-connection';
 import {RestorePage} from '../../pages/restore';
+import {ServerConnectionPage} from '../../pages/server-connection';
 import {AboutPage, ThemePage} from '../../pages/settings';
 import {appTabs} from './appTabs';
 
