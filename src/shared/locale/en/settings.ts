@@ -27,6 +27,7 @@ export const settings = {
     shortChoice: (duration: string) => `+${duration}`,
   },
   haptics: 'Haptics',
+  alertCheck: 'Alert check',
   backup: 'Back up to a file',
   restore: 'Restore or import',
   theme: {
