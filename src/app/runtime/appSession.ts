@@ -38,9 +38,12 @@ export async function startAppSession(
   await finishDeletions(services, Number.MAX_SAFE_INTEGER).catch(error =>
     logError('finishDeletions', error),
   );
-  await deleteOrphanFiles(services).catch(error => logError('deleteOrphanFiles', error));
   await rollBackSettings(services);
   await deleteTransferDirectory(platform.fileStore);
+  // Not awaited: listing the files takes time in proportion to their number.
+  const orphanCleanup = deleteOrphanFiles(services).catch(error =>
+    logError('deleteOrphanFiles', error),
+  );
 
   // Separate tasks: alerts read wall-clock values, so a failed zone update does not stop them.
   const timeZoneTask = createCoalescedTask('applyTimeZone', () => applyTimeZone(services));
@@ -74,6 +77,7 @@ export async function startAppSession(
       syncEngine.setForeground(false);
     },
     async waitForIdle() {
+      await orphanCleanup;
       await syncEngine.waitForIdle();
       await timeZoneTask.waitForIdle();
       await alertReconciler.waitForIdle();

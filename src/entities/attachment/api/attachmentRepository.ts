@@ -27,6 +27,13 @@ export async function listAttachmentPaths(executor: SqlExecutor): Promise<Storag
   return rows.map(row => row.path);
 }
 
+export async function readAttachmentTotals(executor: SqlExecutor) {
+  const [totals] = await executor.query<{fileCount: number; sizeBytes: number}>(
+    'SELECT COUNT(*) AS fileCount, TOTAL(size_bytes) AS sizeBytes FROM attachments',
+  );
+  return totals;
+}
+
 export function insertAttachments(executor: SqlExecutor, attachments: readonly Attachment[]) {
   const rows = attachments.map(attachment => ({
     id: attachment.id,

@@ -25,12 +25,26 @@ it('deletes no file when the references cannot be read', async () => {
   const device = await createTestDevice();
   const photo = await importPhoto(device);
   await createReminder(device, {title: 'Renew passport'}, [photo]);
-  device.platform.sqlDriver.failNextWrite({pattern: /SELECT local_uri/});
+  device.platform.sqlDriver.failNextWrite({pattern: /FROM attachments$/});
   await device.session.waitForIdle();
 
   await restartTestDevice(device);
 
   expect(device.platform.fileStore.listPaths()).toEqual([photo.localUri]);
+});
+
+it('deletes an unsaved copy although a saved file is missing', async () => {
+  const device = await createTestDevice();
+  const {fileStore} = device.platform;
+  const savedPhoto = await importPhoto(device);
+  await createReminder(device, {title: 'Renew passport'}, [savedPhoto]);
+  await fileStore.deletePath(savedPhoto.localUri);
+  await fileStore.writeText('attachments/unsaved.jpg', 'another photo');
+  await device.session.waitForIdle();
+
+  await restartTestDevice(device);
+
+  expect(fileStore.listPaths()).toEqual([]);
 });
 
 it('keeps a discarded file whose save is still in progress', async () => {

@@ -3,6 +3,7 @@ import {
   deleteAttachmentFiles,
   deleteAttachmentRows,
   listAttachmentPaths,
+  readAttachmentTotals,
   selectAttachments,
   type DraftAttachment,
 } from '../../../entities/attachment';
@@ -29,14 +30,23 @@ export async function discardDraftAttachment(
   if (rows.length === 0) await deleteAttachmentFiles(platform.fileStore, [attachment]);
 }
 
-/** Deletes the files that no row refers to. It must finish before an editor or a restore starts. */
+/**
+ * Deletes the files that no row refers to. Call it before an editor or a restore can start. They
+ * need not wait for it, because their files have new names, which its listing does not hold.
+ */
 export async function deleteOrphanFiles({database, platform}: AppServices): Promise<void> {
   const entries = await platform.fileStore.listDirectory(ATTACHMENT_DIRECTORY);
-  if (entries.length === 0) return;
+  const files = entries.filter(entry => !entry.isDirectory);
+  if (files.length === 0) return;
+
+  // An orphan is rare, so the paths are read only when the directory differs from the rows.
+  const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const totals = await readAttachmentTotals(database);
+  if (totals?.fileCount === files.length && totals.sizeBytes === sizeBytes) return;
+
   const referencedPaths = new Set(await listAttachmentPaths(database));
-  const orphans = entries
-    .filter(entry => !entry.isDirectory)
-    .map(entry => ({localUri: `${ATTACHMENT_DIRECTORY}/${entry.name}`}))
+  const orphans = files
+    .map(file => ({localUri: `${ATTACHMENT_DIRECTORY}/${file.name}`}))
     .filter(({localUri}) => !referencedPaths.has(localUri));
   await deleteAttachmentFiles(platform.fileStore, orphans);
 }
