@@ -21,8 +21,18 @@ export function parseSearchTerms(query: string): string[] {
   return foldSearchText(query).split(/\s+/).filter(Boolean).slice(0, MAX_TERM_COUNT);
 }
 
+const foldedCharacters = new Map<string, string>();
+
+/** Folds each distinct character once, because in Hermes `normalize` is a native call. */
+function foldCharacter(character: string): string {
+  const foldedCharacter = foldedCharacters.get(character) ?? foldSearchText(character);
+  foldedCharacters.set(character, foldedCharacter);
+  return foldedCharacter;
+}
+
 /** Returns the index ranges of `text` that match a term, in text order. */
 function findMatchRanges(text: string, terms: readonly string[]): {start: number; end: number}[] {
+  if (terms.length === 0) return [];
   const foldedText = foldSearchText(text);
   const matchingTerms = terms.filter(term => foldedText.includes(term));
   if (matchingTerms.length === 0) return [];
@@ -32,10 +42,9 @@ function findMatchRanges(text: string, terms: readonly string[]): {start: number
   let alignedText = '';
   let sourceIndex = 0;
   for (const character of text) {
-    const foldedCharacter =
-      character < '\x80' ? character.toLowerCase() : foldSearchText(character);
+    const foldedCharacter = foldCharacter(character);
     alignedText += foldedCharacter;
-    sourceIndexes.push(...Array<number>(foldedCharacter.length).fill(sourceIndex));
+    while (sourceIndexes.length < alignedText.length) sourceIndexes.push(sourceIndex);
     sourceIndex += character.length;
   }
 
@@ -62,8 +71,8 @@ export function buildNotesExcerpt(
   {title, notes}: {title: string; notes: string},
   terms: readonly string[],
 ): string | null {
-  const foldedTitle = foldSearchText(title);
-  const notesTerms = terms.filter(term => !foldedTitle.includes(term));
+  const notesTerms = terms.filter(term => !foldSearchText(title).includes(term));
+  if (notesTerms.length === 0) return null;
   const line = notes.replace(/\s+/g, ' ').trim();
   const [range] = findMatchRanges(line, notesTerms);
   if (!range) return null;

@@ -37,17 +37,24 @@ const FORMAT_OPTIONS = {
 
 type FormatName = keyof typeof FORMAT_OPTIONS;
 
+const intlFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** A formatter is created each minute. Its Intl objects are slow to create, so they outlive it. */
+function getIntlFormat(languageTag: string, formatName: FormatName): Intl.DateTimeFormat {
+  const key = `${languageTag} ${formatName}`;
+  const intlFormat =
+    intlFormats.get(key) ??
+    new Intl.DateTimeFormat(languageTag, {...FORMAT_OPTIONS[formatName], timeZone: 'UTC'});
+  intlFormats.set(key, intlFormat);
+  return intlFormat;
+}
+
 /** Formats in the phone's locale. Values are wall-clock values, so Intl always runs in UTC. */
 export function createDateFormatter(settings: RegionalSettings, today: LocalDate): DateFormatter {
-  const intlFormats: Partial<Record<FormatName, Intl.DateTimeFormat>> = {};
-
   function formatUtc(formatName: FormatName, timestamp: number): string {
-    intlFormats[formatName] ??= new Intl.DateTimeFormat(settings.languageTag, {
-      ...FORMAT_OPTIONS[formatName],
-      timeZone: 'UTC',
-    });
+    const text = getIntlFormat(settings.languageTag, formatName).format(timestamp);
     // The bundled fonts lack the narrow no-break space that Intl puts before "PM".
-    return intlFormats[formatName].format(timestamp).replace(/\u202f/g, '\u00a0');
+    return text.replace(/\u202f/g, '\u00a0');
   }
 
   function formatTime(time: LocalTime): string {
