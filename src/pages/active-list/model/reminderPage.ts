@@ -10,7 +10,11 @@ import {getGroupBoundaries, type DueGroup, type GroupBoundaries} from './dueGrou
 export interface ReminderPage {
   reminders: ActiveReminder[];
   /** On the first page only. Rows are grouped by the boundaries that the counts were taken at. */
-  summary?: {boundaries: GroupBoundaries; counts: Record<DueGroup, number>};
+  summary?: {
+    terms: readonly string[];
+    boundaries: GroupBoundaries;
+    counts: Record<DueGroup, number>;
+  };
 }
 
 export async function loadReminderPage(
@@ -22,5 +26,5 @@ export async function loadReminderPage(
   if (cursor !== null) return {reminders};
   const boundaries = getGroupBoundaries(services.getTimeContext());
   const counts = await countActiveReminders(services.database, terms, boundaries);
-  return {reminders, summary: {boundaries, counts}};
+  return {reminders, summary: {terms, boundaries, counts}};
 }

@@ -9,9 +9,9 @@ export type ActiveListItem =
   | {type: 'heading'; group: DueGroup; count: number}
   | {type: 'reminder'; group: DueGroup; reminder: ActiveReminder};
 
-function buildListItems({pages}: {pages: ReminderPage[]}): ActiveListItem[] {
+function buildList({pages}: {pages: ReminderPage[]}) {
   const summary = pages[0]?.summary;
-  if (!summary) return [];
+  if (!summary) return undefined;
   const items: ActiveListItem[] = [];
   for (const reminder of pages.flatMap(page => page.reminders)) {
     const group = getDueGroup(reminder.dueAt, summary.boundaries);
@@ -20,10 +20,10 @@ function buildListItems({pages}: {pages: ReminderPage[]}): ActiveListItem[] {
     }
     items.push({type: 'reminder', group, reminder});
   }
-  return items;
+  return {items, terms: summary.terms};
 }
 
-/** `data` holds the headings and rows of the pages loaded so far. */
+/** `data` holds the headings and rows of the pages loaded so far, and the terms that they match. */
 export function useActiveList(terms: readonly string[]) {
   const services = useServices();
   return useInfiniteQuery({
@@ -31,7 +31,7 @@ export function useActiveList(terms: readonly string[]) {
     queryFn: ({pageParam}) => loadReminderPage(services, terms, pageParam),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: ({reminders}) => reminders[PAGE_SIZE - 1],
-    select: buildListItems,
+    select: buildList,
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {PermissionBanner} from '../../../features/schedule-alerts';
 import {useIsServerConnected} from '../../../features/sync-tasks';
@@ -29,10 +29,13 @@ export function ActiveListPage() {
   const navigation = useNavigation();
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
-  const deferredSearchText = useDeferredValue(searchText ?? '');
-  const terms = useMemo(() => parseSearchTerms(deferredSearchText), [deferredSearchText]);
+  const terms = parseSearchTerms(useDeferredValue(searchText ?? ''));
   const listQuery = useActiveList(terms);
-  const items = listQuery.data;
+  const {data: list, fetchNextPage} = listQuery;
+  const loadNextPage = useCallback(
+    () => void fetchNextPage({cancelRefetch: false}),
+    [fetchNextPage],
+  );
   const isServerConnected = useIsServerConnected();
   const isSearching = searchText !== null;
   useBackHandler(isSearching, () => setSearchText(null));
@@ -42,15 +45,15 @@ export function ActiveListPage() {
       const action = {label: strings.common.retry, onPress: () => void listQuery.refetch()};
       return <EmptyState icon="warning" {...text.loadFailed} action={action} />;
     }
-    if (items === undefined) return null;
-    if (items.length > 0) {
+    if (list === undefined) return null;
+    if (list.items.length > 0) {
       return (
         <ReminderList
-          items={items}
-          terms={terms}
-          header={isSearching ? null : <Banners />}
+          items={list.items}
+          terms={list.terms}
+          Header={isSearching ? undefined : Banners}
           isServerConnected={isServerConnected}
-          onEndReached={() => void listQuery.fetchNextPage({cancelRefetch: false})}
+          onEndReached={loadNextPage}
         />
       );
     }
@@ -76,7 +79,7 @@ export function ActiveListPage() {
     );
   }
 
-  const searchButton = (isSearching || !!items?.length) && (
+  const searchButton = (isSearching || !!list?.items.length) && (
     <AppIconButton
       icon={isSearching ? 'close' : 'search'}
       label={isSearching ? text.closeSearch : strings.common.search}

@@ -1,6 +1,6 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {memo, useCallback, useEffect, useMemo, useRef, useState, type ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import {useCompletionActions} from '../../../features/complete-reminder';
 import {useDeleteAction} from '../../../features/delete-reminder';
@@ -18,7 +18,7 @@ interface ReminderListProps {
   items: ActiveListItem[];
   terms: readonly string[];
   /** Scrolls away with the rows. */
-  header: ReactElement | null;
+  Header?: ComponentType;
   isServerConnected: boolean;
   onEndReached: () => void;
 }
@@ -27,10 +27,11 @@ const getItemKey = (item: ActiveListItem) =>
   item.type === 'heading' ? item.group : item.reminder.id;
 const getItemType = (item: ActiveListItem) => item.type;
 
-export function ReminderList({
+/** Memoized, because its page renders on each keystroke and each change of focus. */
+export const ReminderList = memo(function ReminderListView({
   items,
   terms,
-  header,
+  Header,
   isServerConnected,
   onEndReached,
 }: ReminderListProps) {
@@ -53,6 +54,27 @@ export function ReminderList({
     [navigation, markDone, deleteWithUndo, removeAfterHold],
   );
 
+  const renderItem = useCallback(
+    ({item}: {item: ActiveListItem}) =>
+      item.type === 'heading' ? (
+        <SectionHeading
+          title={strings.activeList.groups[item.group]}
+          count={item.count}
+          isDanger={item.group === 'overdue'}
+          style={styles.heading}
+        />
+      ) : (
+        <ReminderRow
+          reminder={item.reminder}
+          group={item.group}
+          terms={terms}
+          hasSyncBadge={isServerConnected}
+          actions={actions}
+        />
+      ),
+    [terms, isServerConnected, actions],
+  );
+
   return (
     <>
       <FlashList
@@ -60,25 +82,8 @@ export function ReminderList({
         data={visibleItems}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        renderItem={({item}) =>
-          item.type === 'heading' ? (
-            <SectionHeading
-              title={strings.activeList.groups[item.group]}
-              count={item.count}
-              isDanger={item.group === 'overdue'}
-              style={styles.heading}
-            />
-          ) : (
-            <ReminderRow
-              reminder={item.reminder}
-              group={item.group}
-              terms={terms}
-              hasSyncBadge={isServerConnected}
-              actions={actions}
-            />
-          )
-        }
-        ListHeaderComponent={header}
+        renderItem={renderItem}
+        ListHeaderComponent={Header}
         refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
         onEndReached={onEndReached}
         onEndReachedThreshold={0.5}
@@ -91,7 +96,7 @@ export function ReminderList({
       <RescheduleMenu reminder={menuReminder} onClose={() => setMenuReminder(null)} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: spacing.gutter},

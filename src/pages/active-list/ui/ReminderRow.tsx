@@ -1,4 +1,5 @@
 import {useRecyclingState} from '@shopify/flash-list';
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {memo, useEffect, useRef} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -32,6 +33,10 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 const renderDeleteAction = () => <DeleteAction />;
+
+/** A refresh makes new objects for the rows that changed position, so values are compared. */
+const arePropsEqual = (previous: ReminderRowProps, next: ReminderRowProps) =>
+  replaceEqualDeep(previous, next) === previous;
 
 export const ReminderRow = memo(function ReminderRowView(props: ReminderRowProps) {
   const {reminder, group, terms, hasSyncBadge, actions} = props;
@@ -108,7 +113,7 @@ export const ReminderRow = memo(function ReminderRowView(props: ReminderRowProps
       </View>
     </Swipeable>
   );
-});
+}, arePropsEqual);
 
 function DeleteAction() {
   return (
