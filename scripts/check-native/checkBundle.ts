@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {listViolations} from './projectFiles';
 
-const MAX_BYTECODE_BYTES = 6_000_000;
+export const MAX_BYTECODE_BYTES = 6_000_000;
 
 /** Anything else, such as dev/ and test/, must not reach a phone. */
 const RELEASE_MODULE_PATTERN =

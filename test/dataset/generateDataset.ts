@@ -56,6 +56,7 @@ function generateRepeatRule(random: Random, date: LocalDate): RepeatRule {
 function generateTiming(random: Random, kind: string, today: LocalDate): Timing {
   if (kind === 'undated') return EMPTY_TIMING;
   const dayOffsetByKind: Record<string, number> = {
+    oldest: -61,
     overdue: -random.getInteger(1, 60),
     repeating: random.getInteger(-3, 14),
     upcoming: random.getInteger(0, 180),
@@ -97,11 +98,14 @@ function generateAttachment(random: Random, {id: reminderId, createdAt}: Reminde
   return {id, reminderId, kind: 'image', createdAt, ...file};
 }
 
-/** Each done reminder has one completion. The repeats share the rest, over three years. */
+/**
+ * For one `seed`, the Active list starts with the same reminder at every size. Each done reminder
+ * has one completion, and the repeats share the rest, over three years.
+ */
 export function generateDataset(size: DatasetSize, seed: number, context: TimeContext): Dataset {
   const random = createRandom(seed);
   const reminders = Array.from({length: size.reminderCount}, (_, index) =>
-    generateReminder(random, KINDS[index % KINDS.length], context),
+    generateReminder(random, index === 0 ? 'oldest' : KINDS[index % KINDS.length], context),
   );
 
   const completions = [];

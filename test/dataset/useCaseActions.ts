@@ -1,6 +1,7 @@
 import {createAppRuntime} from '../../src/app/runtime';
 import {listAttachments} from '../../src/entities/attachment';
 import {findReminder, selectReminders} from '../../src/entities/reminder';
+import {parseQuickAdd} from '../../src/features/quick-add/model/parseQuickAdd';
 import {createReminder} from '../../src/features/save-reminder';
 import {loadReminderPage} from '../../src/pages/active-list/model/reminderPage';
 import {readHistoryBatch} from '../../src/pages/history/api/historyQueries';
@@ -58,6 +59,13 @@ export const USE_CASE_ACTIONS = {
   async Save(device) {
     const timing = {date: getTomorrow(device), time: '18:00', repeatRule: null};
     return () => finishChange(device, createReminder(device, {title: 'Water plants', timing}));
+  },
+  'Quick add': async device => () => {
+    const {title, timing} = parseQuickAdd(
+      'Call mum tomorrow 6pm',
+      readDisplayTime(device.platform),
+    );
+    return finishChange(device, createReminder(device, {title, timing}));
   },
   async 'Open detail'({database}) {
     const [{id}] = await selectReminders(database, 'LIMIT 1');
