@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {getNextRuleDate, getSchedule, selectReminders} from '../../src/entities/reminder';
 import {decodeTask} from '../../src/features/sync-tasks/lib/decodeTask';
-import {HOUR_MS} from '../../src/shared/time';
+import {addDays, HOUR_MS} from '../../src/shared/time';
 import {parseItemId, type Edit, type Item} from './items';
 import {readOccurrence, readTaskValues, removeLink} from './webActions';
 import type {World} from './world';
@@ -66,8 +66,8 @@ function checkField(world: World, item: Item, field, task) {
   const latestEdit = edits.at(-1);
   if (!latestEdit || isDiscardedByDeletion(item, latestEdit)) return;
 
-  const isNewest = !world.hasClockJumped && !hasLaterForeignWrite(item, latestEdit);
-  if (unsupersededEdits.length === 1 || isNewest) {
+  const isUncontested = unsupersededEdits.length === 1 || !hasLaterForeignWrite(item, latestEdit);
+  if (isUncontested && !world.hasClockJumped) {
     assert.equal(finalValue, latestEdit.value, `No lost edit: ${field} of item ${item.id}`);
   }
   for (const {before, after} of world.hasClockJumped ? [] : item.writes) {
@@ -121,9 +121,13 @@ function checkDueDateAfterCompletions(world: World, item: Item, task) {
     'SELECT repeat_rule FROM reminders WHERE remote_id = ?',
     [task.id],
   );
+  const getNextDate = date => getNextRuleDate(JSON.parse(repeat_rule), lastCompleted, date);
+  // The web advances by the server's approximation of the rule, and the app only rounds that up.
   const latestDate = findMaximum([
-    getNextRuleDate(JSON.parse(repeat_rule), lastCompleted, lastCompleted),
-    ...item.completions.map(({nextOccurrence}) => nextOccurrence),
+    getNextDate(lastCompleted),
+    ...item.completions
+      .filter(({actor}) => actor === 'web')
+      .map(({nextOccurrence}) => getNextDate(addDays(nextOccurrence, -1))),
   ]);
   assert(occurrence <= latestDate, `${message}, after ${latestDate}`);
 }

@@ -83,11 +83,7 @@ async function toggleDone(world: World, {name, services}, reminder, item) {
     occurrenceKey,
     isUndoable,
   });
-  const completion = {
-    ...record,
-    occurrence: occurrenceKey,
-    nextOccurrence: result.nextSchedule?.dueLocalDate,
-  };
+  const completion = {...record, occurrence: occurrenceKey};
   item.completions.push(completion);
   if (!isUndoable) return undefined;
   return async () => {

@@ -1,5 +1,5 @@
 import {parseTime} from '../../dev/server/model/serverEnvironment';
-import {DAY_MS, toLocalDateTime} from '../../src/shared/time';
+import {DAY_MS, HOUR_MS, toLocalDateTime} from '../../src/shared/time';
 import {isCreateUnacknowledged, type World} from './world';
 
 const LINK_PARAGRAPH = /<p><a href="#bitbell-repeat\/.*?<\/a><\/p>/;
@@ -19,13 +19,13 @@ export function readTaskValues(task) {
 }
 
 /** Returns the due date in the zone of the task's link, or else the due instant, as text. */
-export function readOccurrence(task): string {
+export function readOccurrence(task, shiftMs = 0): string {
   const dueAt = parseTime(task.due_date);
   const [, timeZone] = /#bitbell-repeat\/1\/.+?\/.+?\/(.+?)"/.exec(task.description) ?? [];
   if (dueAt === null || !timeZone) return String(dueAt);
   // The end of a day can have shifted past midnight across daylight saving.
   const isDateOnly = dueAt % 60_000 === 59_000;
-  return toLocalDateTime(isDateOnly ? dueAt - DAY_MS / 2 : dueAt, timeZone).date;
+  return toLocalDateTime(isDateOnly ? dueAt - DAY_MS / 2 : dueAt + shiftMs, timeZone).date;
 }
 
 export function createOnWeb(world: World) {
@@ -88,7 +88,11 @@ function editPriority(world: World, task) {
 }
 
 function toggleDone(world: World, task, item) {
-  const nextOccurrence = readOccurrence(world.server.web.updateTask(task.id, {done: !task.done}));
+  // The app may undo a daylight saving shift of the server's date, which can cross midnight.
+  const nextOccurrence = readOccurrence(
+    world.server.web.updateTask(task.id, {done: !task.done}),
+    HOUR_MS,
+  );
   const record = {actor: 'web', time: world.getTimestamp()};
   if (task.done) item.reopenings.push(record);
   else item.completions.push({...record, occurrence: readOccurrence(task), nextOccurrence});

@@ -68,11 +68,13 @@ export function hasPendingChanges(changes: PendingChanges): boolean {
   );
 }
 
+/** One `done: true` stands for all of them: after it, the server is at no known occurrence. */
 export function combineAdvances(
   earlier: RepeatAdvance | null,
   later: RepeatAdvance | null,
 ): RepeatAdvance | null {
-  return earlier && later ? {...later, fromDate: earlier.fromDate} : (earlier ?? later);
+  if (earlier === null || later === null) return earlier ?? later;
+  return {...later, fromDate: earlier.fromDate, isRecorded: earlier.isRecorded};
 }
 
 export function markFieldsEdited(

@@ -101,6 +101,19 @@ it('merges the due date and the repeat as one field', async () => {
   });
 });
 
+it('lets a newer due date win although the task was then completed', async () => {
+  const {phone, editOnPhone, editOnWeb, getTask} = await createOfflinePhone();
+  await editOnWeb({due_date: '2027-01-12T10:00:00Z'});
+  await setOnline(phone, true);
+  await setOnline(phone, false);
+  await editOnPhone({timing: {date: '2027-01-13', time: '10:00', repeatRule: null}});
+  await editOnWeb({due_date: '2027-01-20T10:00:00Z'});
+  await editOnWeb({done: true});
+  await setOnline(phone, true);
+
+  expect(getTask().due_date).toBe('2027-01-20T10:00:00Z');
+});
+
 it('records one Completion when both sides complete a one-off', async () => {
   const {phone, editOnWeb} = await createOfflinePhone();
   await completeOnlyReminder(phone);

@@ -81,6 +81,12 @@ describe('completed on the web', () => {
 
   it.each([
     ['daylight saving', DAILY, '2027-03-27', '2027-03-28T19:00:00Z'],
+    [
+      'a first date off the rule',
+      {kind: 'monthly', dayOfMonth: 15},
+      '2027-01-13',
+      '2027-01-15T20:00:00Z',
+    ],
     ['a short month', {kind: 'monthly', dayOfMonth: 31}, '2027-01-31', '2027-02-28T20:00:00Z'],
     [
       'a leap year',
@@ -166,6 +172,21 @@ describe('completed on a phone', () => {
 
     expect(getTask().due_date).toBe('2027-01-13T20:00:00Z');
     expect(await listCompletions(london)).toHaveLength(1);
+  });
+
+  it('writes the next date after a lost response and an unrelated web edit', async () => {
+    await createRepeat(MON_WED_FRI);
+    scenario.server.setRequestInterceptor(request => {
+      if (isTaskWrite(request)) return 'dropResponse';
+      return scenario.listWrites().some(({body}) => body.done) ? 'unreachable' : undefined;
+    });
+    await completeOnlyReminder(london);
+    await scenario.advanceBy(10_000);
+    updateOnWeb({priority: 5});
+    scenario.server.setRequestInterceptor(null);
+    await london.session.syncEngine.syncNow();
+
+    expect(getTask().due_date).toBe('2027-01-13T20:00:00Z');
   });
 
   it('sends several offline completions as one advance', async () => {

@@ -2,26 +2,44 @@ import {
   buildSchedule,
   computeDueAt,
   getNextOccurrence,
+  getNextRuleDate,
   isRepeating,
+  type RepeatRule,
 } from '../../../entities/reminder';
 import type {RemoteTask} from '../../../shared/api';
-import {addDays, DAY_MS, HOUR_MS, toLocalDateTime, type LocalTime} from '../../../shared/time';
+import {
+  addDays,
+  DAY_MS,
+  getDayDifference,
+  HOUR_MS,
+  toLocalDateTime,
+  type LocalDate,
+  type LocalTime,
+} from '../../../shared/time';
 import type {TaskSnapshot} from '../model/taskSnapshot';
-import {decodeLinkedDueAt, findValidLink} from './decodeTask';
+import {decodeLinkedDueAt, findValidLink, type DueDateTime} from './decodeTask';
 import type {RepeatLink} from './repeatLink';
-import {getServerIntervalDays, isCompletionLastChange, isMonthlyTask} from './serverRepeat';
+import {getServerIntervalDays, isCompletionLastChange} from './serverRepeat';
 
 /** One day less than the shortest month, so that the search starts after the previous occurrence. */
 const MONTHLY_SEARCH_DAYS = 27;
 
-/** Returns the due time before the completion: as last seen, or else as the link has it. */
-function getPreviousDue(link: RepeatLink, previous: TaskSnapshot | null) {
-  const previousLink = previous && findValidLink(previous.task);
-  const dueAt = previous?.task.dueAt ?? null;
-  if (dueAt === null || JSON.stringify(previousLink) !== JSON.stringify(link)) {
-    return {dueAt: computeDueAt(link.date, link.time, link.timeZone), time: link.time};
+interface PreviousDue extends DueDateTime {
+  dueAt: number;
+}
+
+function hasSameLink({task}: TaskSnapshot, link: RepeatLink): boolean {
+  return JSON.stringify(findValidLink(task)) === JSON.stringify(link);
+}
+
+/** Returns the due date before the completion: as last seen, or else as the link has it. */
+function getPreviousDue(link: RepeatLink, previous: TaskSnapshot | null): PreviousDue {
+  if (previous === null || previous.task.dueAt === null || !hasSameLink(previous, link)) {
+    const {date, time, timeZone} = link;
+    return {date, time, dueAt: computeDueAt(date, time, timeZone)};
   }
-  return {dueAt, time: decodeLinkedDueAt(previous?.correctedDueAt ?? dueAt, link).time};
+  const {dueAt} = previous.task;
+  return {...decodeLinkedDueAt(previous.correctedDueAt ?? dueAt, link), dueAt};
 }
 
 function getNearestDate(timestamp: number, time: LocalTime, timeZone: string) {
@@ -30,21 +48,26 @@ function getNearestDate(timestamp: number, time: LocalTime, timeZone: string) {
 }
 
 /** Undoes the shift that the server's fixed interval causes across daylight saving. */
-function restoreWallClock(
-  task: RemoteTask,
-  dueAt: number,
-  link: RepeatLink,
-  previous: TaskSnapshot | null,
-) {
+function restoreWallClock(dueAt: number, link: RepeatLink, previous: PreviousDue): DueDateTime {
   const due = decodeLinkedDueAt(dueAt, link);
-  const {time, dueAt: previousDueAt} = getPreviousDue(link, previous);
+  const {time} = previous;
   if (time === null || due.time === null) return due;
 
   const date = getNearestDate(dueAt, time, link.timeZone);
-  const isServerShift = isMonthlyTask(task)
-    ? Math.abs(computeDueAt(date, time, link.timeZone) - dueAt) <= HOUR_MS
-    : (dueAt - previousDueAt) % DAY_MS === 0;
+  const isServerShift =
+    link.repeatRule.kind === 'monthly'
+      ? Math.abs(computeDueAt(date, time, link.timeZone) - dueAt) <= HOUR_MS
+      : (dueAt - previous.dueAt) % DAY_MS === 0;
   return isServerShift ? {date, time} : due;
+}
+
+/** Returns the date that the server advanced from to reach `date`, or one with the same successor. */
+function findCompletedDate(rule: RepeatRule, date: LocalDate, previousDate: LocalDate): LocalDate {
+  if (rule.kind !== 'monthly') return addDays(date, -getServerIntervalDays(rule));
+  const dayCount = getDayDifference(previousDate, date);
+  const isOnRule = getNextRuleDate(rule, date, addDays(date, -1)) === date;
+  const isOneMonthLater = dayCount >= 28 && dayCount <= 31;
+  return isOneMonthLater && !isOnRule ? previousDate : addDays(date, -MONTHLY_SEARCH_DAYS);
 }
 
 /**
@@ -53,21 +76,21 @@ function restoreWallClock(
  */
 export function findCorrectedDueAt(task: RemoteTask, previous: TaskSnapshot | null): number | null {
   const {dueAt, doneAt} = task;
-  if (task.isDone || dueAt === null || doneAt === null || !isCompletionLastChange(task))
-    return null;
-  const link = findValidLink(task);
+  if (task.isDone || dueAt === null || doneAt === null) return null;
+  const link = isCompletionLastChange(task) ? findValidLink(task) : null;
   if (link === null) return null;
   const {repeatRule, timeZone} = link;
   // A phone set this very date, right after a completion.
   if (dueAt === computeDueAt(link.date, link.time, timeZone)) return null;
+  if (previous?.task.dueAt === dueAt && hasSameLink(previous, link)) return previous.correctedDueAt;
 
-  const {date, time} = restoreWallClock(task, dueAt, link, previous);
-  const searchDays =
-    repeatRule.kind === 'monthly' ? MONTHLY_SEARCH_DAYS : getServerIntervalDays(repeatRule);
-  const start = buildSchedule({date: addDays(date, -searchDays), time, repeatRule}, timeZone);
-  if (!isRepeating(start)) return null;
+  const previousDue = getPreviousDue(link, previous);
+  const {date, time} = restoreWallClock(dueAt, link, previousDue);
+  const completedDate = findCompletedDate(repeatRule, date, previousDue.date);
+  const completed = buildSchedule({date: completedDate, time, repeatRule}, timeZone);
+  if (!isRepeating(completed)) return null;
   // A date that is on the rule stays, even when it is past: an offline completion can leave one.
   const after = Math.min(doneAt, computeDueAt(date, time, timeZone) - 1);
-  const correctedDueAt = getNextOccurrence(start, after, timeZone).dueAt;
+  const correctedDueAt = getNextOccurrence(completed, after, timeZone).dueAt;
   return correctedDueAt === dueAt ? null : correctedDueAt;
 }

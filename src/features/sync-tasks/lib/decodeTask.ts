@@ -19,7 +19,7 @@ import {convertHtmlToNotes} from './htmlToNotes';
 import {splitDescription, type RepeatLink} from './repeatLink';
 import {decodeRepeatRule, isEncodingOfRule} from './serverRepeat';
 
-interface DueDateTime {
+export interface DueDateTime {
   date: LocalDate;
   time: LocalTime | null;
 }

@@ -1,6 +1,6 @@
 import type {RepeatRule} from '../../../entities/reminder';
 import type {RemoteTask, RemoteTaskFields} from '../../../shared/api';
-import {DAY_MS, getDateParts, getWeekday, type LocalDate} from '../../../shared/time';
+import {DAY_MS, getDateParts, getWeekday, HOUR_MS, type LocalDate} from '../../../shared/time';
 
 type RepeatFields = Pick<RemoteTaskFields, 'repeatAfterSeconds' | 'repeatMode'>;
 
@@ -11,7 +11,7 @@ const MAX_INTERVAL_DAYS = 365;
 
 export const NO_REPEAT_FIELDS: RepeatFields = {repeatAfterSeconds: 0, repeatMode: INTERVAL_MODE};
 
-export function isMonthlyTask({repeatMode}: RepeatFields): boolean {
+function isMonthlyTask({repeatMode}: RepeatFields): boolean {
   return repeatMode === MONTHLY_MODE;
 }
 
@@ -62,10 +62,16 @@ export function isCompletionLastChange({doneAt, updatedAt}: RemoteTask): boolean
   return doneAt !== null && Math.abs(updatedAt - doneAt) <= 1000;
 }
 
-/** True when one completion, and nothing else, can have turned `before` into `after`. */
-export function isSingleAdvance(before: RemoteTask, after: RemoteTask): boolean {
-  if (before.dueAt === null || after.dueAt === null || after.doneAt === null) return false;
-  if (!isCompletionLastChange(after) || after.dueAt <= before.dueAt) return false;
-  if (isMonthlyTask(after)) return after.dueAt - before.dueAt < 32 * DAY_MS;
-  return after.dueAt - after.repeatAfterSeconds * 1000 <= Math.max(before.dueAt, after.doneAt);
+/** True when the due date of `after` is the one that a single completion of `before` gives. */
+export function isSingleAdvance(before: RemoteTask, {dueAt, doneAt}: RemoteTask): boolean {
+  if (before.dueAt === null || dueAt === null || doneAt === null) return false;
+  const advanceMs = dueAt - before.dueAt;
+  if (isMonthlyTask(before)) {
+    // The server adds a month in its own zone, which can change its offset meanwhile.
+    const dayCount = Math.round(advanceMs / DAY_MS);
+    return dayCount >= 28 && dayCount <= 31 && Math.abs(advanceMs - dayCount * DAY_MS) <= HOUR_MS;
+  }
+  const intervalMs = before.repeatAfterSeconds * 1000;
+  const overdueCount = Math.max(0, Math.floor((doneAt - before.dueAt) / intervalMs));
+  return advanceMs === (overdueCount + 1) * intervalMs;
 }

@@ -82,8 +82,11 @@ function isEditedRemotely(field: SyncedField, versions: Versions): boolean {
   // An edit in a backup may have been sent, and then reverted on the server.
   if (changes.isRestored) return remoteSnapshot.task.updatedAt !== baseSnapshot?.task.updatedAt;
   if (field === 'isDone' && isCompletedAgain(versions)) return true;
-  if (field === 'schedule' && isAdvancedByCompletion(getScheduleVersions(versions))) return false;
-  return !isSameValue(field, remote, base.values);
+  if (isSameValue(field, remote, base.values)) return false;
+  return (
+    field !== 'schedule' ||
+    !isAdvancedByCompletion(getScheduleVersions(versions), remoteSnapshot.task)
+  );
 }
 
 function isLocalEditNewer(field: SyncedField, versions: Versions): boolean {

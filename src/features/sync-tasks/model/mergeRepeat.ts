@@ -6,6 +6,8 @@ import {
   type Schedule,
 } from '../../../entities/reminder';
 import type {RepeatAdvance} from '../../../entities/sync-operation';
+import type {RemoteTask} from '../../../shared/api';
+import {isCompletionLastChange, isRepeatingTask} from '../lib/serverRepeat';
 import {isSameRule, isSameSchedule} from './syncedValues';
 
 export interface ScheduleVersions {
@@ -23,14 +25,18 @@ export interface MergedSchedule {
 }
 
 /** True when completions alone explain the remote schedule. A completion is not an edit of it. */
-export function isAdvancedByCompletion(versions: ScheduleVersions): boolean {
+export function isAdvancedByCompletion(versions: ScheduleVersions, task: RemoteTask): boolean {
   const {base, remote, remoteDoneAt, timeZone} = versions;
-  if (remoteDoneAt === null || !isSameRule(base, remote)) return false;
-  if (!isRepeating(remote)) return (remote.dueAt ?? 0) > (base.dueAt ?? Infinity);
-  return (
+  if (remoteDoneAt === null || task.isDone || !isRepeatingTask(task)) return false;
+  if (!isSameRule(base, remote)) return false;
+  if (!isRepeating(base) || !isRepeating(remote)) return isCompletionLastChange(task);
+
+  const isLaterOccurrence =
     base.dueLocalTime === remote.dueLocalTime &&
-    findOpenOccurrence(base, remote.dueLocalDate, timeZone) !== null
-  );
+    findOpenOccurrence(base, remote.dueLocalDate, timeZone) !== null;
+  // A date past the next occurrence comes from several completions, or from a later move.
+  const isNextOccurrence = remote.dueAt <= getNextOccurrence(base, remoteDoneAt, timeZone).dueAt;
+  return isLaterOccurrence && (isNextOccurrence || isCompletionLastChange(task));
 }
 
 /** The local edit wins. It moves past the occurrences that were completed elsewhere meanwhile. */

@@ -6,7 +6,7 @@ import {
 } from '../../../entities/sync-operation';
 import {decodeTask} from '../lib/decodeTask';
 import {isSingleAdvance} from '../lib/serverRepeat';
-import {isSameValue, pickFields, type SyncedValues} from './syncedValues';
+import {isSameRule, isSameValue, pickFields, type SyncedValues} from './syncedValues';
 import type {TaskSnapshot} from './taskSnapshot';
 
 /** A completion later than this after the send is not that request's own. */
@@ -83,6 +83,7 @@ function resolveCompletion(outcome: UnknownOutcome): ResolvedWrite {
   // but this request can have set it.
   const isOwnAdvance =
     doneAt - sentWrite.sentAt <= REQUEST_WINDOW_MS &&
+    isSameRule(base.values.schedule, remote.schedule) &&
     isSingleAdvance(baseSnapshot.task, remoteSnapshot.task);
   const values = isOwnAdvance ? {...base.values, schedule: remote.schedule} : base.values;
   return {
