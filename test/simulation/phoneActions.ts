@@ -87,6 +87,8 @@ async function toggleDone(world: World, {name, services}, reminder, item) {
   item.completions.push(completion);
   if (!isUndoable) return undefined;
   return async () => {
+    // Undoing the earlier of two completions would leave the later one without an occurrence.
+    if (item.completions.findLast(({actor}) => actor === name) !== completion) return;
     await undoCompletion(services, result);
     item.completions.splice(item.completions.indexOf(completion), 1);
   };

@@ -234,6 +234,5 @@ export async function runSimulation(seed: number): Promise<void> {
     throw new Error(message, {cause: error});
   } finally {
     world.devices.forEach(device => device.kill());
-    world.close();
   }
 }

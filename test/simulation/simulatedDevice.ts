@@ -10,21 +10,12 @@ import {finishDeletions} from '../../src/features/delete-reminder';
 import {createSyncEngine} from '../../src/features/sync-tasks';
 import {openDatabase} from '../../src/shared/db';
 import {createAppServices} from '../../src/shared/services';
-import {createSimulatedSqlite} from './simulatedSqlite';
 
 /** What a killed process gets for any call, so that it runs no further. */
 const suspendForever = () => new Promise<never>(() => {});
 
 /** A phone whose storage outlives its processes. It runs sync and the use cases, without alerts. */
-export function createSimulatedDevice({
-  name,
-  timeZone,
-  skewMs,
-  database,
-  getTimestamp,
-  sendRequest,
-}) {
-  const sqlite = createSimulatedSqlite(database);
+export function createSimulatedDevice({name, timeZone, skewMs, sqlite, getTimestamp, sendRequest}) {
   const networkMonitor = createFakeNetworkMonitor();
   const storage = {
     keyValueStore: createFakeKeyValueStore(),

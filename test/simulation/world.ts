@@ -4,19 +4,24 @@ import {createFakeTaskServer} from '../fakes/createFakeTaskServer';
 import {createItem, parseItemId, type Item, type ItemKind} from './items';
 import {createRandom} from './random';
 import {createSimulatedDevice} from './simulatedDevice';
+import {createSimulatedSqlite} from './simulatedSqlite';
 
 const START_TIMESTAMP = Date.parse('2027-03-08T09:00:00Z');
 const TIME_ZONES = ['Europe/London', 'America/Los_Angeles', 'Pacific/Auckland'];
 const SKEWS_MS = [0, 0, 1700, -40_000, 3 * HOUR_MS, -DAY_MS];
+
+/** Runs take turns with the same three databases. */
+let databases;
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** One server, three phones and a web user, with the record of what they did. */
 export async function createWorld(seed: number) {
   const {Database} = await initSqlJs();
+  databases ??= TIME_ZONES.map(() => createSimulatedSqlite(new Database()));
+  databases.forEach(sqlite => sqlite.reset());
   const random = createRandom(seed);
   const items = new Map<number, Item>();
-  const databases = TIME_ZONES.map(() => new Database());
   let now = START_TIMESTAMP;
   let versionCount = 0;
 
@@ -45,7 +50,7 @@ export async function createWorld(seed: number) {
         name: `phone${index}`,
         timeZone,
         skewMs: random.pickItem(SKEWS_MS),
-        database: databases[index],
+        sqlite: databases[index],
         getTimestamp: () => now,
         sendRequest: async (device, request) =>
           world.handleRequest(device, request, () =>
@@ -84,8 +89,6 @@ export async function createWorld(seed: number) {
         }
       }
     },
-
-    close: () => databases.forEach(database => database.close()),
   };
   return world;
 }

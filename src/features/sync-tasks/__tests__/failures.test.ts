@@ -206,6 +206,18 @@ describe('a refusal', () => {
     expect(getSyncStatus(phone)).toMatchObject({pendingCount: 0, errorCount: 0});
   });
 
+  it('of a create ends with Sync now once another default project is chosen', async () => {
+    const {id: defaultProjectId} = web.createProject({title: 'Other'});
+    web.updateProject(server.defaultProjectId, {is_archived: true});
+    await createReminder(phone, {title: 'New'});
+    expect(await getSyncState()).toBe('error');
+
+    await engine.connection.updateConfig({defaultProjectId});
+    await engine.syncNow();
+
+    expect(await getSyncState()).toBe('synced');
+  });
+
   describe('of a deletion', () => {
     beforeEach(async () => {
       failWrites('rejected');

@@ -73,3 +73,9 @@ it.each([
 
   expect(readTiming({dueAt, ...fields}, 'UTC').repeatRule).toEqual(expectedRule);
 });
+
+it('reads a due date in the year 9999 as no date', () => {
+  const fields = {dueAt: Date.parse('9999-12-31T23:59:59Z'), repeatAfterSeconds: 0};
+
+  expect(readTiming(fields, 'Asia/Tokyo').date).toBeNull();
+});

@@ -47,18 +47,30 @@ export async function readQueueSummary(executor: SqlExecutor, now: number): Prom
 }
 
 /**
- * Ends the backoff and the error state of operations that timed out or met a server error, and of
- * tombstones, which have no Retry button.
+ * Ends the backoff and the error state of the operations that can succeed unchanged: those that
+ * timed out or met a server error, tombstones, which have no Retry button, and creates that a
+ * project refused, once `defaultProjectId` is writable.
  */
-export async function releaseFailedOperations(transaction: SqlExecutor): Promise<void> {
-  const kinds = TRANSIENT_FAILURES.map(kind => `'${kind}'`).join(', ');
-  const condition = `(last_error IN (${kinds}) OR (last_error IS NOT NULL AND
-    (SELECT state FROM reminders WHERE reminders.id = reminder_id) = 'deleted'))`;
-  const rows = await transaction.query(`SELECT 1 FROM sync_operations WHERE ${condition} LIMIT 1`);
+export async function releaseFailedOperations(transaction: SqlExecutor, defaultProjectId: number) {
+  const transientKinds = TRANSIENT_FAILURES.map(kind => `'${kind}'`).join(', ');
+  const condition = `last_error IS NOT NULL AND (
+    last_error IN (${transientKinds})
+    OR (SELECT state FROM reminders WHERE reminders.id = reminder_id) = 'deleted'
+    OR (op = 'create' AND last_error <> 'rejected' AND EXISTS (
+      SELECT 1 FROM sync_projects WHERE id = ? AND is_archived = 0 AND is_read_only = 0)))`;
+  const parameters = [defaultProjectId];
+  const rows = await transaction.query(
+    `SELECT 1 FROM sync_operations WHERE ${condition} LIMIT 1`,
+    parameters,
+  );
   if (rows.length === 0) return;
-  await transaction.execute(`UPDATE sync_operations SET retry_at = 0 WHERE ${condition}`);
+  await transaction.execute(
+    `UPDATE sync_operations SET retry_at = 0 WHERE ${condition}`,
+    parameters,
+  );
   await transaction.execute(
     `UPDATE reminders SET sync_state = 'pending'
      WHERE id IN (SELECT reminder_id FROM sync_operations WHERE ${condition})`,
+    parameters,
   );
 }

@@ -17,7 +17,7 @@ import {
   type LocalTime,
 } from '../../../shared/time';
 import type {TaskSnapshot} from '../model/taskSnapshot';
-import {decodeLinkedDueAt, findValidLink, type DueDateTime} from './decodeTask';
+import {decodeLinkedDueAt, findValidLink, MAX_DUE_AT, type DueDateTime} from './decodeTask';
 import type {RepeatLink} from './repeatLink';
 import {getServerIntervalDays, isCompletionLastChange} from './serverRepeat';
 
@@ -76,7 +76,7 @@ function findCompletedDate(rule: RepeatRule, date: LocalDate, previousDate: Loca
  */
 export function findCorrectedDueAt(task: RemoteTask, previous: TaskSnapshot | null): number | null {
   const {dueAt, doneAt} = task;
-  if (task.isDone || dueAt === null || doneAt === null) return null;
+  if (task.isDone || doneAt === null || dueAt === null || dueAt > MAX_DUE_AT) return null;
   const link = isCompletionLastChange(task) ? findValidLink(task) : null;
   if (link === null) return null;
   const {repeatRule, timeZone} = link;

@@ -24,6 +24,9 @@ export interface DueDateTime {
   time: LocalTime | null;
 }
 
+/** Scripts write 31 December 9999 for "never", which some zones would carry into a fifth digit. */
+export const MAX_DUE_AT = Date.UTC(9000, 0, 1);
+
 /** A link counts only while the server's repeat fields equal its encoding. */
 export function findValidLink(task: RemoteTaskFields): RepeatLink | null {
   const {link} = splitDescription(task.description);
@@ -59,7 +62,7 @@ export function decodeLinkedDueAt(dueAt: number, link: RepeatLink): DueDateTime 
 function decodeSchedule(snapshot: TaskSnapshot, timeZone: string): Schedule {
   const {task} = snapshot;
   const dueAt = snapshot.correctedDueAt ?? task.dueAt;
-  if (dueAt === null) return buildSchedule(EMPTY_TIMING, timeZone);
+  if (dueAt === null || dueAt > MAX_DUE_AT) return buildSchedule(EMPTY_TIMING, timeZone);
 
   const link = findValidLink(task);
   const {date, time} = link

@@ -24,7 +24,7 @@ export interface DescriptionParts {
 
 const HREF_PREFIX = '#bitbell-repeat/';
 const HREF_PATTERN =
-  /^#bitbell-repeat\/1\/([a-z]+)((?:\.\d+)*)\/([\d-]+)(?:T([\d:]+))?\/([\w/+-]+)$/;
+  /^#bitbell-repeat\/1\/([a-z]+)((?:\.\d+)*)\/([1-8][\d-]+)(?:T([\d:]+))?\/([\w/+-]+)$/;
 
 const linkSchema = z.object({
   repeatRule: repeatRuleSchema.transform(normalizeRepeatRule),

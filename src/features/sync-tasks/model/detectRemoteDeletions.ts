@@ -16,7 +16,7 @@ import type {SyncContext} from './syncContext';
 
 const MIN_MASS_DELETION_COUNT = 3;
 
-export function isMassDeletion(deletedCount: number, linkedCount: number): boolean {
+function isMassDeletion(deletedCount: number, linkedCount: number): boolean {
   return deletedCount >= MIN_MASS_DELETION_COUNT && deletedCount > linkedCount / 2;
 }
 

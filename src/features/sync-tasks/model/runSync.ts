@@ -35,7 +35,9 @@ export async function runSync(
     projects: await readProjects(database),
     reportProgress: progress => isFirstSync && dependencies.reportProgress(progress),
   });
-  if (retriesFailed) await context.commit(releaseFailedOperations);
+  if (retriesFailed) {
+    await context.commit(transaction => releaseFailedOperations(transaction, defaultProjectId));
+  }
   if (listsEverything) await context.commitSilently(expireFullPull);
 
   // Nothing is written to a server before its tasks have been compared with the stored links.

@@ -40,6 +40,8 @@ export async function verifyServerIdentity(context: SyncContext): Promise<void> 
 export async function countRemindersToUpload(database: SqlExecutor, client: TaskServerClient) {
   const request: SyncContext['request'] = async send => (await send(client)).data;
   const isSameServer = await hasLinkedTask(request, await listLinks(database));
-  const linkCondition = isSameServer ? 'AND remote_id IS NULL' : '';
-  return countReminders(database, `state <> 'deleted' ${linkCondition}`);
+  // An unlinked reminder is `synced` when the user has discarded its upload.
+  const isQueuedCreate = "remote_id IS NULL AND sync_state <> 'synced'";
+  const condition = isSameServer ? isQueuedCreate : `remote_id IS NOT NULL OR ${isQueuedCreate}`;
+  return countReminders(database, `state <> 'deleted' AND (${condition})`);
 }

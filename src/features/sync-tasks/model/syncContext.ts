@@ -21,7 +21,7 @@ export interface SyncRunOptions {
   defaultProjectId: number;
   onTimeGraceMinutes: number;
   projects: Map<number, RemoteProject>;
-  isAborted(): boolean;
+  isAborted: () => boolean;
   reportProgress(progress: SyncProgress): void;
 }
 
@@ -33,9 +33,9 @@ export interface SyncContext extends Omit<SyncRunOptions, 'client' | 'isAborted'
   clockOffsetMs: number;
   /** The highest task id seen in this run, or null before the server was asked. */
   highestTaskId: number | null;
-  request<Data>(
+  request: <Data>(
     send: (client: TaskServerClient) => Promise<TaskServerResponse<Data>>,
-  ): Promise<Data>;
+  ) => Promise<Data>;
   /** Runs `work` in a transaction, and publishes a change if it wrote anything. */
   commit<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** As `commit`, for bookkeeping that no screen shows. */
