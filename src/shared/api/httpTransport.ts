@@ -59,9 +59,9 @@ export function createAxiosTransport({
     } catch (error) {
       if (abortController.signal.aborted) throw new TaskServerError('timeout');
       if (!axios.isAxiosError(error)) throw error;
-      // React Native reports the platform's error text as the response of the failed request.
-      const {response: errorText} = (error.request ?? {}) as {response?: string};
-      const isCertificateError = CERTIFICATE_ERROR_PATTERN.test(errorText ?? '');
+      // React Native reports the platform's error text as the failed request's `responseText`.
+      const {responseText} = (error.request ?? {}) as {responseText?: string};
+      const isCertificateError = CERTIFICATE_ERROR_PATTERN.test(responseText ?? '');
       throw new TaskServerError(isCertificateError ? 'untrustedCertificate' : 'unreachable');
     } finally {
       cancelDeadline();
