@@ -40,7 +40,18 @@ test('check 10: a wrong password shows an inline error and stays disconnected', 
 
   await expect(page.getByRole('alert')).toHaveText('Wrong username or password.');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Leave').click();
   await expect(getButton(page, 'Server, Not connected')).toBeVisible();
+});
+
+test('scrolls an inline error into view on a small phone', async ({app, page, server}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openServerPage(app);
+  await fillLogin(page, server.url, TWO_FACTOR_TEST_LOGIN);
+
+  await submitLogin(page);
+
+  await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
 });
 
 test('sends nothing when the http warning is cancelled', async ({app, page, server}) => {

@@ -187,6 +187,16 @@ test('a revoked session with 3 queued edits prompts once, then sends all 3', asy
   await expect(getButton(page, 'Sign in again')).toBeHidden();
 });
 
+test('shows the last sync time in Settings', async ({app, page, server}) => {
+  await connectServer(app, server);
+  await app.setAirplaneMode(true);
+  await app.advanceClock(5.5 * POLL_INTERVAL_MS);
+
+  await app.openTab('Settings');
+
+  await expect(getButton(page, /^Server,/)).toContainText('Offline · Last sync: 5 min ago');
+});
+
 test('shows the project and the sync tag on the detail page', async ({app, page, server}) => {
   const project = server.web.createProject({title: 'Garden'});
   server.web.createTask({title: 'Water plants', project_id: project.id});

@@ -72,7 +72,7 @@ export async function signInWithPassword(app: AppDriver, server: StandInServer) 
 export async function connectServer(app: AppDriver, server: StandInServer) {
   await signInWithPassword(app, server);
   await getButton(app.page, 'Start syncing').click();
-  await expect(app.page.getByText('Everything on this phone is on the server.')).toBeVisible();
+  await expect(app.page.getByText('Your reminders are up to date.')).toBeVisible();
   await getButton(app.page, 'Back').click();
   await app.openTab('Active');
 }

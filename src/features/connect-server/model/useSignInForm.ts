@@ -21,7 +21,8 @@ interface SignInFormOptions {
 export type SignInForm = ReturnType<typeof useSignInForm>;
 
 export function useSignInForm({connection, config, onSignedIn}: SignInFormOptions) {
-  const [values, setValues] = useState(() => getInitialValues(config));
+  const [initialValues] = useState(() => getInitialValues(config));
+  const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState<SignInErrors>({});
   const [failedSubmission, setFailedSubmission] = useState<SignInErrors | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -37,6 +38,7 @@ export function useSignInForm({connection, config, onSignedIn}: SignInFormOption
 
   async function sendRequest({baseUrl, login}: SignInRequest): Promise<void> {
     setErrors({});
+    setFailedSubmission(null);
     setIsSubmitting(true);
     try {
       const account = await connection.signIn(baseUrl, login);
@@ -56,6 +58,9 @@ export function useSignInForm({connection, config, onSignedIn}: SignInFormOption
     failedSubmission,
     isSubmitting,
     isTwoFactorCodeRequired,
+    isDirty: (['address', 'username', 'password', 'token'] as const).some(
+      field => values[field] !== initialValues[field],
+    ),
     /** The http address that waits for the user to accept the warning. */
     unconfirmedHttpUrl: unconfirmedRequest?.baseUrl ?? null,
 

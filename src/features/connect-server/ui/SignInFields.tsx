@@ -19,7 +19,6 @@ export function SignInFields({form}: {form: SignInForm}) {
   const {values, errors, failedSubmission} = form;
   const inputs = useRef<Partial<Record<SignInField, TextInput | null>>>({});
 
-  // Focus also scrolls the field and its error into view.
   useEffect(() => {
     const invalidField = FIELD_ORDER.find(field => failedSubmission?.[field]);
     if (invalidField) inputs.current[invalidField]?.focus();

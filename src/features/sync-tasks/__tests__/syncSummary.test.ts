@@ -10,6 +10,7 @@ it.each([
   [{pendingCount: 2}, '2 waiting'],
   [{failureKind: 'offline'}, 'Offline'],
   [{failureKind: 'offline', pendingCount: 2}, '2 waiting'],
+  [{failureKind: 'unreachable'}, 'Unreachable'],
   [{failureKind: 'serverError', phase: 'syncing'}, 'Sync failed'],
   [{errorCount: 1, pendingCount: 2}, '1 not synced'],
   [{missingCount: 3}, 'Check sync'],
@@ -25,7 +26,7 @@ it('counts the tasks of a first sync', () => {
 });
 
 it.each([
-  [null, 'not synced yet'],
+  [null, 'none yet'],
   [150_000, 'just now'],
   [30_000, '2 min ago'],
 ])('formats a last sync at %s', (lastSyncAt, expectedText) => {

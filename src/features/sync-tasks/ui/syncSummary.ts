@@ -24,9 +24,10 @@ export function summarizeSyncStatus(status: SyncStatus): SyncSummary {
     const message = text.firstSync[step](completedCount, totalCount);
     return {state: 'syncing', label: text.status.syncing, message};
   }
-  if (failureKind === 'offline') {
-    const label = pendingCount > 0 ? text.status.waiting(pendingCount) : text.status.offline;
-    return {state: 'waiting', label, message: text.runFailures.offline};
+  // A server on the home network is out of reach whenever the phone leaves it.
+  if (failureKind === 'offline' || failureKind === 'unreachable') {
+    const label = pendingCount > 0 ? text.status.waiting(pendingCount) : text.status[failureKind];
+    return {state: 'waiting', label, message: text.runFailures[failureKind]};
   }
   if (failureKind) {
     return {state: 'problem', label: text.status.failed, message: describeRunFailure(failureKind)};

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import type {ServerConfig} from '../../../entities/server-config';
 import {SignInFields, useSignInForm} from '../../../features/connect-server';
 import {countRemindersToUpload, useSyncEngine} from '../../../features/sync-tasks';
@@ -8,7 +8,15 @@ import type {ServerAccount} from '../../../shared/api';
 import {strings} from '../../../shared/locale';
 import {useServices} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
-import {AppButton, AppText, InlineError, ScreenHeader, ScrollScreen} from '../../../shared/ui';
+import {
+  AppButton,
+  AppText,
+  ConfirmDialog,
+  InlineError,
+  ScreenHeader,
+  ScrollScreen,
+  useDiscardGuard,
+} from '../../../shared/ui';
 import {DisconnectRow} from './DisconnectRow';
 import {ProjectChoiceScreen, type ProjectChoice} from './ProjectChoiceScreen';
 
@@ -22,6 +30,15 @@ export function SignInScreen({config}: {config: ServerConfig | null}) {
   const {connection} = engine;
   const [projectChoice, setProjectChoice] = useState<ProjectChoice | null>(null);
   const form = useSignInForm({connection, config, onSignedIn: handleSignIn});
+  const discardGuard = useDiscardGuard(form.isDirty);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // Focusing a field reveals only the field. These errors stand below the form's last one.
+  useEffect(() => {
+    const {address, username, password, twoFactorCode, token} = form.failedSubmission ?? {};
+    if (address || username) return;
+    if (password || twoFactorCode || token) scrollRef.current?.scrollToEnd();
+  }, [form.failedSubmission]);
 
   function connectAccount(account: ServerAccount, defaultProjectId: number) {
     return engine.runWhilePaused(() => connection.connect(account, defaultProjectId));
@@ -46,31 +63,41 @@ export function SignInScreen({config}: {config: ServerConfig | null}) {
     </>
   );
 
-  if (projectChoice) {
-    return (
-      <ProjectChoiceScreen
-        {...projectChoice}
-        onConfirm={projectId => connectAccount(projectChoice.account, projectId)}
-        onBack={() => setProjectChoice(null)}
-      />
-    );
-  }
-
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={text.title} onBack={() => navigation.goBack()} />}
-      footer={footer}
-    >
-      <AppText variant="secondary" color="textSecondary">
-        {config ? text.signInAgainIntro : text.intro}
-      </AppText>
-      <SignInFields form={form} />
-      {config && (
-        <View style={styles.disconnect}>
-          <DisconnectRow />
-        </View>
+    <>
+      {projectChoice ? (
+        <ProjectChoiceScreen
+          {...projectChoice}
+          onConfirm={projectId => connectAccount(projectChoice.account, projectId)}
+          onBack={() => setProjectChoice(null)}
+        />
+      ) : (
+        <ScrollScreen
+          scrollRef={scrollRef}
+          header={<ScreenHeader title={text.title} onBack={() => navigation.goBack()} />}
+          footer={footer}
+        >
+          <AppText variant="secondary" color="textSecondary">
+            {config ? text.signInAgainIntro : text.intro}
+          </AppText>
+          <SignInFields form={form} />
+          {config && (
+            <View style={styles.disconnect}>
+              <DisconnectRow />
+            </View>
+          )}
+        </ScrollScreen>
       )}
-    </ScrollScreen>
+      <ConfirmDialog
+        isVisible={discardGuard.isPromptVisible}
+        title={text.discardSignIn.title}
+        message={text.discardSignIn.message}
+        cancelLabel={text.discardSignIn.cancel}
+        confirmLabel={text.discardSignIn.confirm}
+        onConfirm={discardGuard.discardChanges}
+        onCancel={discardGuard.keepEditing}
+      />
+    </>
   );
 }
 

@@ -29,6 +29,13 @@ export const server = {
     confirm: 'Continue',
   },
 
+  discardSignIn: {
+    title: 'Leave without connecting?',
+    message: "What you typed won't be kept.",
+    cancel: 'Stay',
+    confirm: 'Leave',
+  },
+
   errors: {
     addressRequired: "Enter your server's address.",
     addressMalformed: 'Enter an address such as tasks.example.org.',

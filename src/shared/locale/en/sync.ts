@@ -7,7 +7,7 @@ export const sync = {
   signInAgain: 'Sign in again',
   statusLabel: (status: string) => `Sync status: ${status}`,
 
-  /** At most 14 characters, for the list header. */
+  /** Short enough for the list header. */
   status: {
     signedOut: 'Signed out',
     needsAnswer: 'Check sync',
@@ -15,16 +15,18 @@ export const sync = {
     errors: (count: number) => `${count} not synced`,
     failed: 'Sync failed',
     offline: 'Offline',
+    unreachable: 'Unreachable',
     waiting: (count: number) => `${count} waiting`,
     synced: 'Synced',
   },
 
   justNow: 'just now',
   timeAgo: (duration: string) => `${duration} ago`,
-  neverSynced: 'not synced yet',
+  neverSynced: 'none yet',
+  syncedAt: (time: string) => `Synced ${time}`,
   lastSync: (time: string) => `Last sync: ${time}`,
 
-  upToDate: 'Everything on this phone is on the server.',
+  upToDate: 'Your reminders are up to date.',
   waitingMessage: (count: number) => `${formatCount(count, 'change')} still to send.`,
   errorsMessage: (count: number) =>
     `${formatCount(count, 'change')} couldn't be sent. Open a reminder below to see why.`,
@@ -40,7 +42,7 @@ export const sync = {
 
   /** Why a whole sync stopped. */
   runFailures: {
-    offline: 'Your changes are kept here and sync when the network is back.',
+    offline: "You're offline. Your changes are kept here and sync when the network is back.",
     unreachable: "Can't reach the server. Your changes are kept here, and Bitbell keeps trying.",
     untrustedCertificate:
       "This phone doesn't trust the server's certificate. Syncing resumes once that's fixed.",

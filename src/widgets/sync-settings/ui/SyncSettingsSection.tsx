@@ -16,19 +16,29 @@ export function SyncSettingsSection() {
   const {now} = useDisplayTime();
   const status = useSyncStatus();
   const {data: config} = useServerConfig(useSyncEngine().connection);
-  const summary = status.isConnected ? summarizeSyncStatus(status) : null;
-  const subtitle = config
-    ? `${formatServerAddress(config.baseUrl)} · ${formatLastSync(config.lastSyncAt, now)}`
-    : undefined;
+
+  function getRowDetails() {
+    if (!status.isConnected) return {value: strings.sync.notConnected};
+    if (!config) return {};
+    const {state, label} = summarizeSyncStatus(status);
+    const lastSync = formatLastSync(status.lastSyncAt, now);
+    const statusText =
+      state === 'synced'
+        ? strings.sync.syncedAt(lastSync)
+        : `${label} · ${strings.sync.lastSync(lastSync)}`;
+    return {
+      subtitle: `${formatServerAddress(config.baseUrl)}\n${statusText}`,
+      isDanger: state === 'problem',
+    };
+  }
+
   return (
     <>
       <SectionHeading title={strings.sync.section} />
       <OptionRow
         icon="server"
         title={strings.server.title}
-        subtitle={subtitle}
-        value={summary?.label ?? strings.sync.notConnected}
-        isDanger={summary?.state === 'problem'}
+        {...getRowDetails()}
         hasChevron
         onPress={() => navigation.navigate('ServerConnection')}
       />
