@@ -60,6 +60,15 @@ test('the snooze length shows on its row', async ({app, page}) => {
   await expect(page.getByRole('button', {name: 'Snooze length, 30 min'})).toBeVisible();
 });
 
+test('a sheet works with reduced motion', async ({app, page}) => {
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await openSettings(app);
+
+  await chooseInSheet(page, 'Snooze length', '1 hour');
+
+  await expect(page.getByRole('button', {name: 'Snooze length, 1 h'})).toBeVisible();
+});
+
 test('Back closes a sheet and changes nothing', async ({app, page}) => {
   await openSettings(app);
   await page.getByRole('button', {name: 'Snooze length'}).click();

@@ -4,7 +4,7 @@ import {deriveColors, type ThemeColors} from './colors';
 import {darkPalettes, lightPalettes, type DarkPaletteId, type LightPaletteId} from './palettes';
 import type {Palette} from './palettes';
 
-export type ThemeMode = 'system' | 'light' | 'dark';
+type ThemeMode = 'system' | 'light' | 'dark';
 
 export interface AppTheme {
   isDark: boolean;

@@ -1,13 +1,7 @@
-export {
-  AppThemeProvider,
-  PaletteProvider,
-  useAppTheme,
-  type AppTheme,
-  type ThemeMode,
-} from './AppThemeProvider';
+export {AppThemeProvider, PaletteProvider, useAppTheme} from './AppThemeProvider';
 export {deriveColors, type ThemeColors} from './colors';
 export {createThemedStyles} from './createThemedStyles';
 export {durationsMs, sizes, spacing} from './metrics';
 export {darkPalettes, lightPalettes} from './palettes';
 export type {DarkPaletteId, LightPaletteId, Palette} from './palettes';
-export {fontFamilies, textStyles, type TextStyleName} from './typography';
+export {textStyles, type TextStyleName} from './typography';

@@ -1,4 +1,4 @@
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32} as const;
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24} as const;
 
 export const sizes = {
   touchTarget: 48,

@@ -1,7 +1,7 @@
 import type {TextStyle} from 'react-native';
 
 /** One file per weight: a numeric `fontWeight` can fall back to the system font on Android. */
-export const fontFamilies = {
+const fontFamilies = {
   pixel: 'PressStart2P-Regular',
   regular: 'JetBrainsMono-Regular',
   medium: 'JetBrainsMono-Medium',

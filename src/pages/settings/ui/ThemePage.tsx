@@ -101,7 +101,7 @@ function PaletteGroup<Id extends LightPaletteId | DarkPaletteId>({
   );
 }
 
-const ringGap = 2;
+const RING_GAP = 2;
 
 const styles = StyleSheet.create({
   // The selection ring lies in the gutter, so that the previews align with the heading.
@@ -109,13 +109,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
-    marginHorizontal: -(sizes.border + ringGap),
+    marginHorizontal: -(sizes.border + RING_GAP),
   },
   option: {
     flexGrow: 1,
     flexBasis: '40%',
-    padding: ringGap,
-    borderRadius: sizes.radius + sizes.border + ringGap,
+    padding: RING_GAP,
+    borderRadius: sizes.radius + sizes.border + RING_GAP,
     borderWidth: sizes.border,
     borderColor: 'transparent',
   },

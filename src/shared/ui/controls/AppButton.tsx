@@ -23,7 +23,7 @@ export interface AppButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const labelColors: Record<ButtonVariant, TextColor> = {
+const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   primary: 'background',
   outline: 'foreground',
   danger: 'danger',
@@ -42,7 +42,7 @@ export function AppButton({
   style,
 }: AppButtonProps) {
   const styles = useStyles();
-  const color = labelColors[variant];
+  const color = LABEL_COLORS[variant];
   const content = (
     <>
       {isBusy && <BusyIndicator color={color} />}

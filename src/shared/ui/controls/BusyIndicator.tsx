@@ -11,20 +11,20 @@ import Animated, {
 import {durationsMs, useAppTheme} from '../../theme';
 import type {TextColor} from '../text/AppText';
 
-const blockIndexes = [0, 1, 2];
+const BLOCK_INDEXES = [0, 1, 2];
 
 /** Three blocks that light up in turn. Decorative: the parent sets `aria-busy` or a text. */
 export function BusyIndicator({color = 'foreground'}: {color?: TextColor}) {
   const position = useSharedValue(0);
   useEffect(() => {
-    const duration = durationsMs.slow * blockIndexes.length;
+    const duration = durationsMs.slow * BLOCK_INDEXES.length;
     position.set(
-      withRepeat(withTiming(blockIndexes.length, {duration, easing: Easing.linear}), -1),
+      withRepeat(withTiming(BLOCK_INDEXES.length, {duration, easing: Easing.linear}), -1),
     );
   }, [position]);
   return (
     <View aria-hidden style={styles.blocks}>
-      {blockIndexes.map(index => (
+      {BLOCK_INDEXES.map(index => (
         <BusyBlock key={index} index={index} position={position} color={color} />
       ))}
     </View>

@@ -11,7 +11,7 @@ import {createThemedStyles, durationsMs} from '../../theme';
 import {useHaptics} from './HapticsProvider';
 
 const ScalablePressable = Animated.createAnimatedComponent(Pressable);
-const springConfig = {duration: durationsMs.normal, dampingRatio: 0.7};
+const SPRING_CONFIG = {duration: durationsMs.normal, dampingRatio: 0.7};
 
 export interface SpringPressableProps extends Omit<
   PressableProps,
@@ -44,7 +44,7 @@ export function SpringPressable({
 
   function updatePressedState(isNowPressed: boolean) {
     setIsPressed(isNowPressed);
-    if (!isMotionReduced) scale.set(withSpring(isNowPressed ? pressedScale : 1, springConfig));
+    if (!isMotionReduced) scale.set(withSpring(isNowPressed ? pressedScale : 1, SPRING_CONFIG));
   }
 
   return (

@@ -2,13 +2,13 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {createThemedStyles, durationsMs, sizes} from '../../theme';
 
-const thumbTravel = 20;
+const THUMB_TRAVEL = 20;
 
 /** Decorative: the pressable parent has the `switch` role and its state. */
 export function SwitchMark({isOn}: {isOn: boolean}) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{translateX: withTiming(isOn ? thumbTravel : 0, {duration: durationsMs.fast})}],
+    transform: [{translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {duration: durationsMs.fast})}],
   }));
   return (
     <View aria-hidden style={[styles.track, isOn && styles.trackOn]}>

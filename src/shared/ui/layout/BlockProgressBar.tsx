@@ -8,11 +8,11 @@ interface BlockProgressBarProps {
   progress: number;
 }
 
-const blockCount = 20;
+const BLOCK_COUNT = 20;
 
 export function BlockProgressBar({label, progress}: BlockProgressBarProps) {
   const styles = useStyles();
-  const filledCount = Math.floor(progress * blockCount);
+  const filledCount = Math.floor(progress * BLOCK_COUNT);
   return (
     <View
       accessible
@@ -23,7 +23,7 @@ export function BlockProgressBar({label, progress}: BlockProgressBarProps) {
       aria-valuenow={Math.round(progress * 100)}
       style={styles.bar}
     >
-      {Array.from({length: blockCount}, (_, index) => (
+      {Array.from({length: BLOCK_COUNT}, (_, index) => (
         <View key={index} style={[styles.block, index < filledCount && styles.filled]} />
       ))}
     </View>

@@ -11,11 +11,11 @@ interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   action?: Pick<AppButtonProps, 'label' | 'icon' | 'onPress' | 'isBusy'>;
 }
 
-const shortWindowHeight = 640;
+const SHORT_WINDOW_HEIGHT = 640;
 
 /** An empty, no-results or error state. It fills its parent, and scrolls when it does not fit. */
 export function EmptyState({icon, title, message, action, refreshControl}: EmptyStateProps) {
-  const isWindowShort = useWindowDimensions().height < shortWindowHeight;
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView
       refreshControl={refreshControl}

@@ -20,8 +20,6 @@ export interface BarMessage {
 export interface UndoOptions {
   text: string;
   onUndo: () => void;
-  /** Called when the bar expires without an undo. */
-  onExpire?: () => void;
 }
 
 export interface MessageActions {
@@ -32,7 +30,7 @@ export interface MessageActions {
   clearMessages: () => void;
 }
 
-const durationsMsByKind = {undo: 5_000, info: 5_000, error: 8_000};
+const DURATIONS_MS_BY_KIND = {undo: 5_000, info: 5_000, error: 8_000};
 
 /** Each message has its own timer, so a new message never shortens an earlier one. */
 export function createMessageStore(clock: Clock) {
@@ -47,31 +45,25 @@ export function createMessageStore(clock: Clock) {
     return cancelTimerById.delete(id);
   }
 
-  function addMessage(
-    content: Pick<BarMessage, 'kind' | 'text' | 'action'>,
-    onExpire?: () => void,
-  ) {
+  function addMessage(content: Pick<BarMessage, 'kind' | 'text' | 'action'>) {
     const {kind, text, action} = content;
     const duplicate = state.getState().messages.find(message => message.text === text);
     if (duplicate && duplicate.kind !== 'undo') removeMessage(duplicate.id);
 
     const id = nextId++;
-    const durationMs = durationsMsByKind[kind];
+    const durationMs = DURATIONS_MS_BY_KIND[kind];
     const message = {...content, id, durationMs, expiresAt: clock.getTimestamp() + durationMs};
     cancelTimerById.set(
       id,
-      clock.startTimer(() => removeMessage(id) && onExpire?.(), durationMs),
+      clock.startTimer(() => removeMessage(id), durationMs),
     );
     state.setState(({messages}) => ({messages: [message, ...messages]}));
     AccessibilityInfo.announceForAccessibility(action ? `${text}. ${action.label}` : text);
   }
 
   const actions: MessageActions = {
-    showUndo: ({text, onUndo, onExpire}) =>
-      addMessage(
-        {kind: 'undo', text, action: {label: strings.common.undo, onPress: onUndo}},
-        onExpire,
-      ),
+    showUndo: ({text, onUndo}) =>
+      addMessage({kind: 'undo', text, action: {label: strings.common.undo, onPress: onUndo}}),
     showInfo: (text, action) => addMessage({kind: 'info', text, action}),
     showError: (text, action) => addMessage({kind: 'error', text, action}),
     clearMessages: () => state.getState().messages.forEach(({id}) => removeMessage(id)),

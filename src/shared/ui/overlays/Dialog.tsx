@@ -16,15 +16,13 @@ export interface DialogProps {
   actions: AppButtonProps[];
   /** Called for Android's Back and for a tap outside the dialog. */
   onClose: () => void;
-  /** Called once the dialog's window is active, which is when a field can take focus. */
-  onShow?: () => void;
   children?: ReactNode;
 }
 
 export function Dialog(props: DialogProps) {
   if (!props.isVisible) return null;
   return (
-    <OverlayModal aria-label={props.title} onRequestClose={props.onClose} onShow={props.onShow}>
+    <OverlayModal aria-label={props.title} onRequestClose={props.onClose}>
       <DialogContent {...props} />
     </OverlayModal>
   );
