@@ -113,6 +113,19 @@ test('a backup on a full disk says how much space it needs', async ({app, page})
   await expect(page.getByRole('alert')).toContainText('Free up at least 2 KB');
 });
 
+test('Retry makes the backup once there is space', async ({app, page}) => {
+  await app.open({reminders: [RENT]});
+  await app.fillDisk();
+  await openSettingsRow(app, 'Back up to a file');
+  await page.getByRole('button', {name: 'Back up now'}).click();
+  await page.getByRole('alert').waitFor();
+  await page.evaluate(() => window.preview.platform.fileStore.setFreeBytes(1_000_000));
+
+  const file = await saveFile(app, 'Retry');
+
+  expect(file.name).toBe('bitbell-backup-2027-01-11.zip');
+});
+
 test('Merge shows the reminders of both', async ({app, page, createApp}) => {
   await openForeignBackup(app, await createApp());
 

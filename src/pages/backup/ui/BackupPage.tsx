@@ -62,7 +62,7 @@ export function BackupPage() {
           <TransferFailure
             refusal={state.refusal}
             fallbackText={text.failures.saveFailed}
-            action={{label: strings.common.retry, onPress: resetTask}}
+            action={{label: strings.common.retry, onPress: () => startTask(state.task)}}
           />
         </ScreenContainer>
       );

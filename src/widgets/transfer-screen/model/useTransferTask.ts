@@ -15,7 +15,7 @@ export type TransferState<Result> =
   | {status: 'running'; progress: TransferProgress; isCancelling: boolean}
   | {status: 'finished'; result: Result}
   /** `refusal` is null for an unexpected error. */
-  | {status: 'failed'; refusal: TransferRefusal | null};
+  | {status: 'failed'; refusal: TransferRefusal | null; task: TransferTask<Result>};
 
 /** Resolves to null when the user cancels a system dialog. */
 export type TransferTask<Result> = (options: TransferOptions) => Promise<Result | null>;
@@ -46,7 +46,7 @@ export function useTransferTask<Result>() {
       const isRefusal = error instanceof TransferRefusalError;
       logError('Transfer', isRefusal ? (error.underlyingError ?? error.message) : error);
       triggerHaptic('error');
-      setState({status: 'failed', refusal: isRefusal ? error.refusal : null});
+      setState({status: 'failed', refusal: isRefusal ? error.refusal : null, task});
     } finally {
       controllerRef.current = null;
     }
