@@ -37,6 +37,7 @@ it.each([
   'FREQ=MONTHLY;BYDAY=MO;BYMONTHDAY=0',
   'FREQ=YEARLY;BYMONTH=1,7',
   'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30',
+  'FREQ=YEARLY;BYMONTH=1,7;BYDAY=-1SU;BYSETPOS=40;COUNT=3',
   'FREQ=SOMETIMES',
   'FREQ=DAILY;COUNT=1',
 ])('reports %s and keeps it in the notes of a one-off', async ruleText => {

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import {z} from 'zod';
 import type {LocalDate} from '../../../shared/time';
+import {getMonthLengths} from './monthLengths';
 
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const MAX_OCCURRENCE_COUNT = 10_000;
@@ -24,10 +25,19 @@ const recurrenceSchema = z.strictObject({
 /** An RRULE value. Its keys are the rule parts of RFC 5545. */
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 
-/** ical.js searches forever for a date, or throws, when the parts of a rule exclude every candidate. */
-function isIterable({freq, interval, byday, bymonthday, bymonth, bysetpos}: Recurrence): boolean {
+function occursEachLeapYear({byday, bymonthday, bymonth, bysetpos}: Recurrence): boolean {
+  const isDayOfMonths = (day: number) =>
+    bymonth.length > 0 &&
+    bymonth.every(month => day === -1 || (day > 0 && day <= getMonthLengths(month).max));
+  const isInEveryMonth = (code: string) => /^([+-]?[1-4])?[A-Z]{2}$/.test(code);
+  return bysetpos.length === 0 && byday.every(isInEveryMonth) && bymonthday.every(isDayOfMonths);
+}
+
+/** When a rule has no date at all, ical.js throws, searches for many seconds, or never returns. */
+function isIterable(recurrence: Recurrence): boolean {
+  const {freq, interval, byday, bymonthday, bymonth, bysetpos} = recurrence;
   if (byday.length > 0 && bymonthday.length > 0) return false;
-  if (freq === 'YEARLY') return true;
+  if (freq === 'YEARLY') return occursEachLeapYear(recurrence);
   if (bymonth.length > 0) return false;
   if (freq === 'MONTHLY') return true;
   if (bymonthday.length > 0 || bysetpos.length > 0) return false;
@@ -48,13 +58,13 @@ export function parseRecurrence(ruleText: string): Recurrence | null {
 
 /** Yields the dates of `recurrence` in order, beginning with `startDate`. */
 export function* iterateDates(recurrence: Recurrence, startDate: LocalDate): Generator<LocalDate> {
+  // The start counts as the first occurrence, also when it is off the rule.
+  yield startDate;
+
   const {count = Infinity, until = '9999-12-31', ...pattern} = recurrence;
   const parts = Object.entries(pattern).filter(([, value]) => String(value) !== '');
   const rule = ICAL.Recur.fromData(Object.fromEntries(parts));
   const iterator = rule.iterator(ICAL.Time.fromDateString(startDate));
-
-  // The start counts as the first occurrence, also when it is off the rule.
-  yield startDate;
   for (let dateCount = 1; dateCount < Math.min(count, MAX_OCCURRENCE_COUNT);) {
     const date = (iterator.next() as ICAL.Time | null)?.toString();
     if (date === undefined || date > until) return;

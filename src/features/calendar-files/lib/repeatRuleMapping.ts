@@ -1,25 +1,7 @@
 import {repeatRuleSchema, type RepeatRule} from '../../../entities/reminder';
-import {buildLocalDate, getDateParts, getWeekday, type LocalDate} from '../../../shared/time';
+import {getDateParts, getWeekday, type LocalDate} from '../../../shared/time';
+import {ANY_MONTH, getMonthLengths, type MonthLengths} from './monthLengths';
 import {WEEKDAY_CODES, type Recurrence} from './recurrence';
-
-const COMMON_YEAR = 2001;
-const LEAP_YEAR = 2000;
-const SHORTEST_MONTH_LENGTH = 28;
-const LONGEST_MONTH_LENGTH = 31;
-
-/** The shortest and longest length of the months in which a rule occurs. */
-interface MonthLengths {
-  min: number;
-  max: number;
-}
-
-const ANY_MONTH: MonthLengths = {min: SHORTEST_MONTH_LENGTH, max: LONGEST_MONTH_LENGTH};
-
-function getMonthLengths(month: number): MonthLengths {
-  const getLength = (year: number) =>
-    getDateParts(buildLocalDate({year, month, day: LONGEST_MONTH_LENGTH})).day;
-  return {min: getLength(COMMON_YEAR), max: getLength(LEAP_YEAR)};
-}
 
 function listDays(firstDay: number, lastDay: number): number[] {
   return Array.from({length: lastDay - firstDay + 1}, (_, offset) => firstDay + offset);
