@@ -1,4 +1,4 @@
-export type TransferStage =
+type TransferStage =
   | 'readingFile'
   | 'checkingFile'
   | 'writingReminders'

@@ -7,7 +7,7 @@ import {matchReminders} from './matchReminders';
 import {inheritServerLink} from './serverLink';
 
 /** A completion that one side has as done while the winning side has its reminder open again. */
-export type Reopening = Pick<Completion, 'reminderId' | 'completedAt'> & {reopenedAt: number};
+type Reopening = Pick<Completion, 'reminderId' | 'completedAt'> & {reopenedAt: number};
 
 /** What a restore writes, after `deletedReminderIds` are deleted with their attachment rows. */
 export interface RestorePlan {

@@ -36,7 +36,6 @@ export const manifestSchema = manifestVersionSchema.extend({
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-export type ManifestSection = Manifest[SectionName];
 
 /** Its type makes a new Reminder field a compile error here, until the format handles it. */
 export const reminderSchema: z.ZodType<Reminder> = z.object({

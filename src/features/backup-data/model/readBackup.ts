@@ -31,7 +31,7 @@ import {
 /** With less free space than this, a failed extraction is the disk's fault and not the file's. */
 const MIN_FREE_BYTES = 1_000_000;
 
-export interface BackupArchive {
+interface BackupArchive {
   path: StoragePath;
   entries: {path: string; sizeBytes: number}[];
 }

@@ -1,7 +1,7 @@
 import {MAX_TRANSFER_REMINDER_COUNT, TransferRefusalError} from '../../../entities/data-transfer';
 
 /** The source text of a calendar file's components, each with unfolded lines. */
-export interface CalendarBlocks {
+interface CalendarBlocks {
   todos: string[];
   timeZones: string[];
   /** Events and journal entries. */

@@ -31,7 +31,7 @@ export function encodeRepeatRule(rule: RepeatRule): string {
   }
 }
 
-export interface RepeatMapping {
+interface RepeatMapping {
   rule: RepeatRule;
   /** The source skips the months that lack its day, and `rule` does not. */
   addsShortMonths: boolean;

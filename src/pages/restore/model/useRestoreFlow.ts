@@ -16,7 +16,7 @@ import {useServices} from '../../../shared/services';
 import {useTransferTask} from '../../../widgets/transfer-screen';
 import {previewFile, type FilePreview} from './previewFile';
 
-export type RestoreStep =
+type RestoreStep =
   FilePreview | ({kind: 'restored'} & RestoreResult) | {kind: 'imported'; reminderCount: number};
 
 export function useRestoreFlow() {

@@ -10,7 +10,7 @@ import {logError} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {useHaptics, useMessages} from '../../../shared/ui';
 
-export type TransferState<Result> =
+type TransferState<Result> =
   | {status: 'idle'}
   | {status: 'running'; progress: TransferProgress; isCancelling: boolean}
   | {status: 'finished'; result: Result}
@@ -18,7 +18,7 @@ export type TransferState<Result> =
   | {status: 'failed'; refusal: TransferRefusal | null; task: TransferTask<Result>};
 
 /** Resolves to null when the user cancels a system dialog. */
-export type TransferTask<Result> = (options: TransferOptions) => Promise<Result | null>;
+type TransferTask<Result> = (options: TransferOptions) => Promise<Result | null>;
 
 /**
  * Runs one task at a time. The state stays as it is until the task first reports progress, so a
