@@ -1,17 +1,21 @@
 import fc from 'fast-check';
 import {createTestDevice} from '../../../../test/createTestDevice';
 import {buildReminder, buildSchedule, insertReminders} from '../../../entities/reminder';
-import {addDays, DAY_MS, getToday, MINUTE_MS} from '../../../shared/time';
+import {addDays, DAY_MS, getToday, MINUTE_MS, toLocalDateTime} from '../../../shared/time';
 import {listAllSources} from '../api/alertSources';
 import {createAlertContext} from '../model/alert';
 import {listPlanSources} from '../model/listPlanSources';
 import {planAlerts} from '../model/planAlerts';
 
 const rarely = values => fc.oneof({weight: 9, arbitrary: fc.constant(null)}, values);
-const times = fc.constantFrom('00:00', '01:30', '07:00', '09:00', '12:15', '18:00', '23:59');
+const times = fc.oneof(
+  fc.constantFrom('00:00', '01:30', '07:00', '09:00', '12:15', '18:00', '23:59'),
+  fc.nat(DAY_MS - 1).map(timestamp => toLocalDateTime(timestamp, 'UTC').time),
+);
 
 const reminderFields = fc.record({
-  dayOffset: fc.integer({min: -30, max: 30}),
+  // The narrow range fills the plan within hours, so that the time of day selects the rows.
+  dayOffset: fc.oneof(fc.integer({min: -30, max: 30}), fc.integer({min: -2, max: 2})),
   time: fc.option(times, {freq: 3}),
   repeatRule: fc.constantFrom(
     null,

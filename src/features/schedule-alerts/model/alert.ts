@@ -9,6 +9,8 @@ import {
 } from '../../../shared/time';
 import {createWallClockConverter} from '../lib/wallClockConverter';
 
+export const FOLLOW_UPS_PER_OCCURRENCE = 12;
+
 export const ALERT_SOURCE_FIELDS = [
   'id',
   'title',

@@ -14,10 +14,10 @@ import {
   listUpcomingSources,
 } from '../api/alertSources';
 import {compareAlerts, type AlertContext, type AlertSource} from './alert';
-import {findFirstOmittedAlert, MAX_TRIGGER_COUNT} from './planAlerts';
+import {findFirstOmittedAlert, PLAN_CAPACITY} from './planAlerts';
 
-/** Exceeds the distance between `dueAt` and any early or repeated alert of its occurrence. */
-const EXTRA_ALERT_MARGIN_MS = 2 * DAY_MS + DAY_MS / 12;
+/** The window of a plan that has room for every alert. It reaches past the year 9999. */
+const UNBOUNDED_DURATION_MS = 10_000 * 366 * DAY_MS;
 
 function getNextDateOfAlert(time: LocalTime, context: AlertContext): LocalDate {
   const {today, now, convertWallClock} = context;
@@ -26,9 +26,9 @@ function getNextDateOfAlert(time: LocalTime, context: AlertContext): LocalDate {
 
 /** Around a daylight saving change, the order of times of day differs from that of instants. */
 function isNearOffsetChange({today, convertWallClock}: AlertContext): boolean {
-  const getNoon = (dayOffset: number) =>
-    convertWallClock({date: addDays(today, dayOffset), time: '12:00'});
-  return getNoon(2) - getNoon(-1) !== 3 * DAY_MS;
+  const start = convertWallClock({date: addDays(today, -1), time: '12:00'});
+  const end = convertWallClock({date: addDays(today, 3), time: '00:00'});
+  return end - start !== 3.5 * DAY_MS;
 }
 
 /** A repeat cannot alert before the next instance of its time of day. */
@@ -54,25 +54,23 @@ export async function listPlanSources(
     timed: now,
     dateOnly: convertWallClock({date: nextDateOnlyAlert, time: '00:00'}),
   };
-  const order = {fromTime: toLocalDateTime(now, timeZone).time, defaultAlertTime};
+  const localTime = toLocalDateTime(now, timeZone).time;
+  const planWindow = {now, localTime, defaultAlertTime, durationMs: UNBOUNDED_DURATION_MS};
   // After travel, a delivered alert can be ahead again. Its row takes no entry of the plan.
-  const upcomingLimit = MAX_TRIGGER_COUNT + deliveredIds.size;
+  const upcomingLimit = PLAN_CAPACITY + 1 + deliveredIds.size;
   const sources = await listUpcomingSources(transaction, thresholds, upcomingLimit);
 
-  let page = {offset: 0, limit: MAX_TRIGGER_COUNT};
+  let page = {offset: 0, limit: PLAN_CAPACITY};
   for (;;) {
-    const repeats = await listOverdueRepeats(transaction, thresholds, order, page);
+    const repeats = await listOverdueRepeats(transaction, thresholds, planWindow, page);
     sources.push(...repeats);
     const omittedAlert = findFirstOmittedAlert(sources, context);
+    if (omittedAlert) planWindow.durationMs = omittedAlert.fireAt - now;
     const isAfterPlan = (repeat: AlertSource) =>
       omittedAlert !== undefined &&
       compareAlerts(getEarliestAlert(repeat, context), omittedAlert) > 0;
     if (repeats.length < page.limit || repeats.some(isAfterPlan)) {
-      const dueRange = {
-        start: now - EXTRA_ALERT_MARGIN_MS,
-        end: omittedAlert ? omittedAlert.fireAt + EXTRA_ALERT_MARGIN_MS : Number.MAX_SAFE_INTEGER,
-      };
-      const extraSources = await listSourcesWithExtraAlerts(transaction, now, dueRange);
+      const extraSources = await listSourcesWithExtraAlerts(transaction, planWindow);
       return [...new Map([...sources, ...extraSources].map(row => [row.id, row])).values()];
     }
     page = {offset: page.offset + page.limit, limit: page.limit * 2};

@@ -10,7 +10,7 @@ import {
 import {iterateFutureAlerts, type AlertSeries} from './reminderAlerts';
 
 /** The entries for first alerts, early alerts and the refill notice. */
-const PLAN_CAPACITY = 50;
+export const PLAN_CAPACITY = 50;
 /** Follow-ups use the rest. iOS keeps 64 triggers, and the status notification needs one. */
 export const MAX_TRIGGER_COUNT = 63;
 /** A first alert within this time takes precedence over any early alert. */

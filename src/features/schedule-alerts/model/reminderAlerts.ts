@@ -7,9 +7,13 @@ import {
 } from '../../../entities/reminder';
 import type {DisplayedNotification} from '../../../shared/platform';
 import {addDays, MINUTE_MS} from '../../../shared/time';
-import type {AlertContext, AlertKind, AlertSource, ReminderAlert} from './alert';
-
-const FOLLOW_UPS_PER_OCCURRENCE = 12;
+import {
+  FOLLOW_UPS_PER_OCCURRENCE,
+  type AlertContext,
+  type AlertKind,
+  type AlertSource,
+  type ReminderAlert,
+} from './alert';
 
 /** `first`: the due alert of each occurrence, and the snoozed alert. */
 export type AlertSeries = 'first' | 'early' | 'followUp';
