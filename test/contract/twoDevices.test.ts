@@ -126,14 +126,15 @@ describeContract('two devices', registerUser => {
   });
 
   it('changes only the title of a web task that is renamed', async () => {
-    const {id, created_by} = await user.callApi('PUT', `/projects/${user.projectId}/tasks`, {
+    const {id: userId} = await user.callApi('GET', '/user');
+    const {id} = await user.callApi('PUT', `/projects/${user.projectId}/tasks`, {
       title: 'Web',
       description: '<ul data-type="taskList"><li data-checked="true"><p>Milk</p></li></ul>',
       priority: 4,
+      assignees: [{id: userId}],
       due_date: '2035-01-08T10:00:37Z',
       reminders: [{relative_to: 'due_date', relative_period: -900}],
     });
-    await user.callApi('PUT', `/tasks/${id}/assignees`, {user_id: created_by.id});
     const task = await readTask(id);
     await poll(london);
 

@@ -189,6 +189,17 @@ describe('completed on a phone', () => {
     expect(getTask().due_date).toBe('2027-01-13T20:00:00Z');
   });
 
+  it('writes the next date when the web edits the task between the two requests', async () => {
+    await createRepeat(MON_WED_FRI);
+    scenario.server.failNextRequest('serverError', ({body}) => body.done === false);
+    await completeOnlyReminder(london);
+    await scenario.advanceBy(3000);
+    updateOnWeb({priority: 5});
+    await scenario.advanceBy(5000);
+
+    expect(getTask().due_date).toBe('2027-01-13T20:00:00Z');
+  });
+
   it('sends several offline completions as one advance', async () => {
     await createRepeat(DAILY);
     await setOnline(london, false);

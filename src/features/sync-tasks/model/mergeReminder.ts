@@ -118,10 +118,10 @@ function mergeSchedule(versions: Versions, winner: 'local' | 'remote' | null): M
 function settleAdvance(merged: MergedSchedule, {remote, remoteSnapshot}: Versions): MergedSchedule {
   const {schedule, advance} = merged;
   if (advance === null) return merged;
-  const {task} = remoteSnapshot;
+  const {task, correctedDueAt} = remoteSnapshot;
   if (!advance.isRecorded && isRepeatingTask(task) && !task.isDone) return merged;
   const isOnServer =
-    isSameSchedule(schedule, remote.schedule) ||
+    (correctedDueAt === null && isSameSchedule(schedule, remote.schedule)) ||
     encodeOccurrence(schedule, remoteSnapshot) === task.dueAt;
   return {schedule, advance: isOnServer ? null : {...advance, isRecorded: true}};
 }

@@ -93,11 +93,15 @@ function resolveCompletion(outcome: UnknownOutcome): ResolvedWrite {
 }
 
 /** A remote field that equals the sent value becomes the base. The other fields are pending again. */
-function resolveEdits({sentWrite, changes, base, remote}: UnknownOutcome): ResolvedWrite {
+function resolveEdits(outcome: UnknownOutcome): ResolvedWrite {
+  const {sentWrite, changes, base, remote, remoteSnapshot} = outcome;
+  // A due date that still needs its correction has not been written.
+  const isStored = (field: keyof SyncedValues) =>
+    field !== 'schedule' || remoteSnapshot.correctedDueAt === null;
   const isSent = (field: keyof SyncedValues) =>
     field in sentWrite.editedAt || (field === 'schedule' && sentWrite.advance !== null);
   const appliedFields = SYNCED_FIELDS.filter(
-    field => isSent(field) && isSameValue(field, sentWrite.values, remote),
+    field => isSent(field) && isStored(field) && isSameValue(field, sentWrite.values, remote),
   );
   const unappliedFields = SYNCED_FIELDS.filter(field => !appliedFields.includes(field));
   return {
@@ -117,12 +121,16 @@ export function resolveSentWrite(
     timeZone: string;
   },
 ): ResolvedWrite {
-  const {sentWrite, baseSnapshot, changes, timeZone} = input;
+  const {sentWrite, baseSnapshot, remoteSnapshot, changes, timeZone} = input;
   // Without a snapshot, the write was the create that made the task.
   if (baseSnapshot === null) {
     return {base: sentWrite && {values: sentWrite.values, doneAt: null}, changes};
   }
-  const base = {values: decodeTask(baseSnapshot, timeZone), doneAt: baseSnapshot.task.doneAt};
+  // A correction that has lapsed is no change of the due date.
+  const isSameDueAt = baseSnapshot.task.dueAt === remoteSnapshot.task.dueAt;
+  const {correctedDueAt} = isSameDueAt ? remoteSnapshot : baseSnapshot;
+  const values = decodeTask({...baseSnapshot, correctedDueAt}, timeZone);
+  const base = {values, doneAt: baseSnapshot.task.doneAt};
   if (sentWrite === null) return {base, changes};
   const outcome = {...input, sentWrite, baseSnapshot, base};
   return sentWrite.isCompletion ? resolveCompletion(outcome) : resolveEdits(outcome);
