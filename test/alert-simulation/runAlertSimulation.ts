@@ -39,6 +39,7 @@ export async function runAlertSimulation(operatingSystem: OperatingSystem, seed:
   const isAndroid = operatingSystem === 'android';
   let runtime: AppRuntime | null = null;
   let reminderCount = 0;
+  let lastJourneyOpenAt = 0;
 
   const launchApp = () => (runtime ??= createAppRuntime(platform));
   scheduler.setOperatingSystem(operatingSystem);
@@ -158,7 +159,9 @@ export async function runAlertSimulation(operatingSystem: OperatingSystem, seed:
   }
 
   async function runRandomEvent(nextOpenAt: number) {
-    if (hasChance(3)) {
+    // A zone that the app never sees is outside the promise, so there is one journey a day at most.
+    if (hasChance(3) && lastJourneyOpenAt !== nextOpenAt) {
+      lastJourneyOpenAt = nextOpenAt;
       travel(nextOpenAt);
     } else if (hasChance(3)) {
       killApp();

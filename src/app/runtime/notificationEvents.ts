@@ -3,7 +3,7 @@ import {ReadOnlyReminderError} from '../../entities/reminder';
 import {readSettings} from '../../entities/settings';
 import {completeReminder} from '../../features/complete-reminder';
 import {reportFailedAction} from '../../features/schedule-alerts';
-import {snoozeReminder} from '../../features/snooze-reminder';
+import {snoozeOccurrence} from '../../features/snooze-reminder';
 import {logError} from '../../shared/lib';
 import {strings} from '../../shared/locale';
 import type {
@@ -35,7 +35,7 @@ async function applyAction(
   }
   const {snoozeMinutes} = await readSettings(services.platform.keyValueStore);
   const snoozedUntil = services.getTimeContext().now + snoozeMinutes * MINUTE_MS;
-  await snoozeReminder(services, {...target, snoozedUntil});
+  await snoozeOccurrence(services, {...target, snoozedUntil});
 }
 
 /** Runs without React. It resolves after the refill, because the system may then end the process. */

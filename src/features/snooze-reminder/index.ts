@@ -1,2 +1,2 @@
-export * from './model/snoozeReminder';
+export * from './model/snoozeOccurrence';
 export * from './ui/SnoozeRow';

@@ -11,7 +11,7 @@ import {
 import {restartTestDevice} from '../../../../test/createTestDevice';
 import {findReminder, getOccurrenceKey} from '../../../entities/reminder';
 import {saveSettings} from '../../../entities/settings';
-import {cancelSnooze, snoozeReminder} from '../../../features/snooze-reminder';
+import {cancelSnooze, snoozeOccurrence} from '../../../features/snooze-reminder';
 import {HOUR_MS} from '../../../shared/time';
 import {createAppRuntime} from '../appRuntime';
 
@@ -117,7 +117,7 @@ describe('Snooze', () => {
   it('withdraws the displayed alert when it is chosen in the app', async () => {
     const {device, reminder} = await createAlertingDevice();
     const snoozedUntil = reminder.dueAt + HOUR_MS;
-    await snoozeReminder(device, {
+    await snoozeOccurrence(device, {
       reminderId: reminder.id,
       occurrenceKey: getOccurrenceKey(reminder),
       snoozedUntil,

@@ -183,8 +183,8 @@ describe('delivery', () => {
     const device = await createPermittedDevice();
     device.platform.notificationScheduler.setSystemStatus({exactAlarms: 'restricted'});
     await addReminder(device, TODAY_AT_SIX);
-    await advanceTo(device, '2027-01-11 18:00:30');
-    await restartTestDevice(device);
+    await advanceTo(device, '2027-01-11 18:05');
+    await refillAlerts(device);
     await device.platform.clock.advanceBy(INEXACT_ALARM_DELAY_MS);
     expect(listDeliveryTimes(device)).toEqual(['2027-01-11 18:10']);
   });
@@ -204,6 +204,15 @@ describe('delivery', () => {
     await advanceTo(device, '2027-01-11 20:00');
     await advanceTo(await restartTestDevice(device), '2027-01-11 21:00');
     expect(listDeliveryTimes(device)).toEqual(['2027-01-11 20:00']);
+  });
+
+  it('delivers a lost alert when the app starts within a minute of its time', async () => {
+    const device = await createPermittedDevice();
+    await addReminder(device, TODAY_AT_SIX);
+    device.platform.notificationScheduler.forceStop();
+    await advanceTo(device, '2027-01-11 18:00:30');
+    await advanceTo(await restartTestDevice(device), '2027-01-11 18:05');
+    expect(listDeliveryTimes(device)).toEqual(['2027-01-11 18:00']);
   });
 
   it('switches to inexact alarms when exact ones are revoked', async () => {
@@ -249,6 +258,16 @@ describe.each(['android', 'ios'])('travel on %s', system => {
     await advanceTo(device, '2027-01-12 09:00');
     expect(listDeliveryTimes(device)).toEqual(['2027-01-11 09:00', '2027-01-12 03:00']);
   });
+});
+
+it('alerts at once for a time that travel east skipped beyond the end of the plan', async () => {
+  const device = await createPermittedDevice();
+  device.platform.notificationScheduler.setOperatingSystem('ios');
+  await addReminder(device, {...TODAY_AT_SIX, repeatRule: DAILY});
+  await advanceTo(device, '2027-03-01 12:00');
+  await changeTimeZone(device, 'Asia/Tokyo');
+  await advanceTo(device, '2027-03-01 13:00');
+  expect(listDeliveryTimes(device).at(-1)).toBe('2027-03-01 12:00');
 });
 
 describe('displayed notifications', () => {

@@ -1,5 +1,5 @@
 import type {DisplayedNotification, NotificationRequest} from '../../../shared/platform';
-import {HOUR_MS, MINUTE_MS} from '../../../shared/time';
+import {HOUR_MS} from '../../../shared/time';
 import {getEntryTitle} from '../lib/buildRequest';
 import {compareAlerts, type PlanEntry, type ReminderAlert} from './alert';
 import {isRefillNoticeId} from './planAlerts';
@@ -10,13 +10,13 @@ export const MIN_TRIGGER_DELAY_MS = 2000;
 /** An inexact alarm can be this late. A later trigger has lost its alarm. */
 const DELIVERY_TIMEOUT_MS = HOUR_MS;
 /** Applies instead after a start or a permission change, which can both follow a loss of alarms. */
-const DELIVERY_TIMEOUT_AFTER_LOSS_MS = MINUTE_MS;
+const DELIVERY_TIMEOUT_AFTER_LOSS_MS = 5000;
 /** Android discards new notifications of an app that already shows 50. */
 const MAX_DISPLAYED_COUNT = 40;
 
 export interface TriggerDiffInput {
   plan: readonly PlanEntry[];
-  /** Open alerts whose time has come, and whose triggers the system still holds. */
+  /** Open alerts whose time has come, and that the system has not delivered. */
   lateAlerts: readonly ReminderAlert[];
   scheduled: readonly NotificationRequest[];
   now: number;

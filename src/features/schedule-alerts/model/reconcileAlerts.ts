@@ -10,6 +10,7 @@ import {diffTriggers, listObsoleteIds, MIN_TRIGGER_DELAY_MS} from './diffNotific
 import {listPlanSources} from './listPlanSources';
 import {MAX_TRIGGER_COUNT, planAlerts} from './planAlerts';
 import {findOpenAlert} from './reminderAlerts';
+import {takeSkippedAlerts} from './takeSkippedAlerts';
 
 export interface ReconcileOptions {
   isForeground: boolean;
@@ -76,7 +77,11 @@ export async function reconcileAlerts(
   const plannedIds = new Set(plan.map(entry => entry.id));
   const unplanned = scheduled.filter(trigger => !plannedIds.has(trigger.id));
   const unplannedAlerts = await listOpenAlerts(services, unplanned, context);
-  const lateAlerts = unplannedAlerts.filter(alert => alert.fireAt <= now);
+  const skippedAlerts = await takeSkippedAlerts(database, triggerLog, context).catch(error => {
+    logError('takeSkippedAlerts', error);
+    return [];
+  });
+  const lateAlerts = [...unplannedAlerts.filter(alert => alert.fireAt <= now), ...skippedAlerts];
   if (plan.length + lateAlerts.length > MAX_TRIGGER_COUNT) {
     plan = planAlerts(sources, context, MAX_TRIGGER_COUNT - lateAlerts.length);
   }

@@ -5,7 +5,7 @@ import {strings} from '../../../shared/locale';
 import {useDisplayTime, useServices} from '../../../shared/services';
 import {addDays, HOUR_MS, MINUTE_MS, toLocalDateTime, toTimestamp} from '../../../shared/time';
 import {ActionSheet, OptionRow} from '../../../shared/ui';
-import {cancelSnooze, snoozeReminder} from '../model/snoozeReminder';
+import {cancelSnooze, snoozeOccurrence} from '../model/snoozeOccurrence';
 
 /** Renders nothing for a reminder that cannot alert. */
 export function SnoozeRow({reminder}: {reminder: Reminder}) {
@@ -29,7 +29,7 @@ export function SnoozeRow({reminder}: {reminder: Reminder}) {
     icon,
     value: formatter.formatTime(toLocalDateTime(getEnd(now), timeZone).time),
     onPress() {
-      snoozeReminder(services, {
+      snoozeOccurrence(services, {
         reminderId,
         occurrenceKey: getOccurrenceKey(reminder),
         snoozedUntil: getEnd(services.getTimeContext().now),

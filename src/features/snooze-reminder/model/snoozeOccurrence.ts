@@ -17,7 +17,7 @@ async function withdrawNotifications(scheduler: NotificationScheduler, reminderI
 }
 
 /** Adds one alert at `snoozedUntil`. It is no edit: `dueAt` and `updatedAt` stay, and nothing syncs. */
-export async function snoozeReminder(
+export async function snoozeOccurrence(
   services: AppServices,
   {reminderId, occurrenceKey, snoozedUntil}: SnoozeRequest,
 ): Promise<void> {
