@@ -18,7 +18,6 @@ interface ServerFixtures {
 }
 
 export const test = base.extend<ServerFixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async startServer({}, provide) {
     const servers: StandInServer[] = [];
     const clockOffsetMs = START_TIMESTAMP - Date.now();

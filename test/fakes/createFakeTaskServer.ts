@@ -26,7 +26,7 @@ const FAULT_RESPONSES = {
 } satisfies Record<string, ModelResponse>;
 
 /** Only with `dropResponse` (a timeout) and `truncatedBody` does the server apply the request. */
-export type ServerFault =
+type ServerFault =
   | keyof typeof FAULT_RESPONSES
   | 'offline'
   | 'unreachable'
@@ -37,7 +37,7 @@ export type ServerFault =
   | ModelResponse;
 
 /** `path` is below the API root, such as `/tasks/1`. */
-export type RecordedRequest = ModelRequest;
+type RecordedRequest = ModelRequest;
 
 type RequestInterceptor = (
   request: RecordedRequest,

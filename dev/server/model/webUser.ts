@@ -10,8 +10,6 @@ interface ProjectChanges {
   permission?: 'read' | 'write' | 'none';
 }
 
-export type WebUser = ReturnType<typeof createWebUser>;
-
 /** Acts on the account of `user` as the server's web app does, without permission checks. */
 export function createWebUser({accounts, projects, tasks}: ServerState, user: User) {
   const otherOwner = accounts.addUser({username: 'project-owner', password: ''});

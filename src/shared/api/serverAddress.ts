@@ -15,7 +15,7 @@ const ROUTE_SUFFIX_PATTERN = /\/(api\/v[12]|login|projects\/-?\d+|tasks\/\d+)(\/
 const LOCAL_HOST_NAME_PATTERN = /^[\w-]+$|\.(local|lan|home\.arpa|internal)\.?$/;
 const LOCAL_IP_RANGES = ['loopback', 'private', 'linkLocal', 'carrierGradeNat', 'uniqueLocal'];
 
-export type ServerAddressResult =
+type ServerAddressResult =
   | {status: 'valid'; baseUrl: string; isEncrypted: boolean}
   | {status: 'malformed'}
   /** An http address outside the local network. */

@@ -42,14 +42,14 @@ export interface RemoteTaskQuery {
   updatedSince?: number;
 }
 
-export interface RemoteTaskPage {
+interface RemoteTaskPage {
   /** In ascending id order. Can be empty before the last page. */
   tasks: RemoteTask[];
   /** The `afterId` of the next page, or null on the last page. */
   nextAfterId: number | null;
 }
 
-export interface RemoteTaskSummary {
+interface RemoteTaskSummary {
   taskCount: number;
   /** 0 when `taskCount` is 0. */
   highestId: number;

@@ -24,7 +24,7 @@ export type TaskServerFailureKind =
   /** Any other 4xx. See `serverMessage`. */
   | 'rejected';
 
-export interface TaskServerFailureDetails {
+interface TaskServerFailureDetails {
   httpStatus?: number;
   /** The `code` and `message` of the server's error body. */
   serverCode?: number;

@@ -4,7 +4,7 @@ import type {SyncFailureKind, SyncStatus} from '../model/syncStatus';
 
 const text = strings.sync;
 
-export interface SyncSummary {
+interface SyncSummary {
   state: 'synced' | 'syncing' | 'waiting' | 'problem';
   /** A few words, for the list header. */
   label: string;

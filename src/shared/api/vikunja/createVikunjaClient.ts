@@ -23,7 +23,7 @@ import {createSessionSender, type SessionOptions} from './session';
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 const taskListSchema = taskSchema.array().nullable();
 
-export interface VikunjaClientOptions extends SessionOptions {
+interface VikunjaClientOptions extends SessionOptions {
   transport: HttpTransport;
   baseUrl: string;
   username: string | null;
