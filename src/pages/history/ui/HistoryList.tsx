@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDisplayTime} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
@@ -19,7 +19,12 @@ interface HistoryListProps {
   onEndReached: () => void;
 }
 
-export function HistoryList({batches, criteria, onEndReached}: HistoryListProps) {
+/** Memoized, because its page renders on each keystroke and each change of focus. */
+export const HistoryList = memo(function HistoryListView({
+  batches,
+  criteria,
+  onEndReached,
+}: HistoryListProps) {
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const items = useMemo(() => buildHistoryItems(batches), [batches]);
   const criteriaKey = JSON.stringify(criteria);
@@ -40,7 +45,7 @@ export function HistoryList({batches, criteria, onEndReached}: HistoryListProps)
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 function renderItem({item, index}: {item: HistoryItem; index: number}) {
   if (item.kind === 'entry') return <HistoryRow entry={item.entry} />;

@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {parseSearchTerms} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
@@ -24,6 +24,10 @@ export function HistoryPage() {
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const terms = parseSearchTerms(useDeferredValue(searchText));
   const {data, isError, refetch, fetchNextPage} = useHistory({terms, filter});
+  const loadNextBatch = useCallback(
+    () => void fetchNextPage({cancelRefetch: false}),
+    [fetchNextPage],
+  );
   useBackHandler(searchText !== '', () => setSearchText(''));
 
   const firstBatch = data?.pages[0];
@@ -49,7 +53,7 @@ export function HistoryPage() {
       <HistoryList
         batches={data.pages}
         criteria={firstBatch.criteria}
-        onEndReached={() => void fetchNextPage({cancelRefetch: false})}
+        onEndReached={loadNextBatch}
       />
     );
   }

@@ -39,13 +39,6 @@ function countRanges(executor: SqlExecutor, ranges: readonly TimeRange[], now: n
   );
 }
 
-function getDayRange(startDate: LocalDate, dayCount: number, timeZone: string): TimeRange {
-  return {
-    start: getStartOfDay(startDate, timeZone),
-    end: getStartOfDay(addDays(startDate, dayCount), timeZone),
-  };
-}
-
 /** Counts `length` consecutive ranges of `dayCount` days, of which the last starts on `lastDate`. */
 async function countSeries(
   executor: SqlExecutor,
@@ -53,9 +46,12 @@ async function countSeries(
   {now, timeZone}: TimeContext,
 ): Promise<DatedCounts[]> {
   const getStartDate = (index: number) => addDays(lastDate, (index - length + 1) * dayCount);
-  const ranges = Array.from({length}, (_, index) =>
-    getDayRange(getStartDate(index), dayCount, timeZone),
-  );
+  // On a phone each boundary takes several native calls, so adjacent ranges share theirs.
+  const ranges: TimeRange[] = [];
+  for (let index = 0; index < length; index += 1) {
+    const start = ranges.at(-1)?.end ?? getStartOfDay(getStartDate(0), timeZone);
+    ranges.push({start, end: getStartOfDay(getStartDate(index + 1), timeZone)});
+  }
   const rows = await countRanges(executor, ranges, now);
   return rows.map((counts, index) => ({...counts, startDate: getStartDate(index)}));
 }
@@ -63,7 +59,10 @@ async function countSeries(
 function getPeriodRange(period: StatisticsPeriod, today: LocalDate, timeZone: string): TimeRange {
   if (period === 'allTime') return ALL_TIME;
   const dayCount = PERIOD_DAY_COUNTS[period];
-  return getDayRange(addDays(today, 1 - dayCount), dayCount, timeZone);
+  return {
+    start: getStartOfDay(addDays(today, 1 - dayCount), timeZone),
+    end: getStartOfDay(addDays(today, 1), timeZone),
+  };
 }
 
 /** Returns null when nothing has ever been completed. */
