@@ -33,6 +33,10 @@ async function addReminder(page, title) {
 async function runPoll(app) {
   await waitForSync(app);
   await app.advanceClock(POLL_INTERVAL_MS);
+  // A timer started now runs after the poll's timer, which is already due.
+  await app.page.evaluate(
+    () => new Promise<void>(resolve => window.preview.platform.clock.startTimer(resolve, 0)),
+  );
   await waitForSync(app);
 }
 
