@@ -102,11 +102,15 @@ function isUpToDate(context: SyncContext, {reminder, operation}: QueuedReminder,
 }
 
 /** Applies one page of tasks in one transaction. Applying a page twice writes nothing. */
-export async function applyRemoteTasks(context: SyncContext, tasks: RemoteTask[]): Promise<void> {
+export async function applyRemoteTasks(
+  context: SyncContext,
+  tasks: RemoteTask[],
+  commit = context.commit,
+): Promise<void> {
   if (tasks.length === 0) return;
   if (tasks.some(({projectId}) => !context.projects.has(projectId))) await refreshProjects(context);
 
-  await context.commit(async transaction => {
+  await commit(async transaction => {
     const unseenTasks = new Map(tasks.map(task => [task.id, task]));
     const reusedIds: string[] = [];
     for (const queued of await listByRemoteIds(transaction, [...unseenTasks.keys()])) {

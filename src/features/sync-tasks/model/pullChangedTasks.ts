@@ -35,8 +35,10 @@ async function pullSinceCursor(context: SyncContext, checkpoint: SyncCheckpoint,
   });
 }
 
-async function pullAllTasks(context: SyncContext, start: PullStart): Promise<void> {
+/** Applies every task, and returns their ids. */
+async function applyAllTasks(context: SyncContext, start: PullStart): Promise<Set<number>> {
   const listedIds = new Set<number>();
+  let publishedCount = 0;
   const reportProgress = () =>
     context.reportProgress({
       step: 'download',
@@ -45,12 +47,25 @@ async function pullAllTasks(context: SyncContext, start: PullStart): Promise<voi
     });
 
   reportProgress();
+  try {
+    await listTaskPages(context, {afterId: 0, maxId: start.highestId}, async tasks => {
+      await applyRemoteTasks(context, tasks, context.commitSilently);
+      tasks.forEach(({id}) => listedIds.add(id));
+      reportProgress();
+      // Each publication reloads the screens and replans the alerts, so it waits for twice the rows.
+      if (listedIds.size < 2 * publishedCount) return;
+      publishedCount = listedIds.size;
+      context.services.publishChange('system');
+    });
+  } finally {
+    if (listedIds.size > publishedCount) context.services.publishChange('system');
+  }
+  return listedIds;
+}
+
+async function pullAllTasks(context: SyncContext, start: PullStart): Promise<void> {
   await refreshProjects(context);
-  await listTaskPages(context, {afterId: 0, maxId: start.highestId}, async tasks => {
-    await applyRemoteTasks(context, tasks);
-    tasks.forEach(({id}) => listedIds.add(id));
-    reportProgress();
-  });
+  const listedIds = await applyAllTasks(context, start);
   await detectRemoteDeletions(context, listedIds);
   await context.commitSilently(async transaction =>
     writeCheckpoint(transaction, {

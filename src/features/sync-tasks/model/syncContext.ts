@@ -37,9 +37,9 @@ export interface SyncContext extends Omit<SyncRunOptions, 'client' | 'isAborted'
     send: (client: TaskServerClient) => Promise<TaskServerResponse<Data>>,
   ) => Promise<Data>;
   /** Runs `work` in a transaction, and publishes a change if it wrote anything. */
-  commit<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
-  /** As `commit`, for bookkeeping that no screen shows. */
-  commitSilently<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  commit: <Result>(work: (transaction: SqlExecutor) => Promise<Result>) => Promise<Result>;
+  /** As `commit`, without publishing. */
+  commitSilently: <Result>(work: (transaction: SqlExecutor) => Promise<Result>) => Promise<Result>;
 }
 
 export function createSyncContext({client, isAborted, ...options}: SyncRunOptions): SyncContext {
