@@ -106,6 +106,13 @@ function checkNoLostEdit(world: World, item: Item, task) {
   );
 }
 
+/** Returns the writes on which the server advanced a repeat. */
+function listAdvances({writes}: Item) {
+  return writes.filter(
+    ({before, after}) => before && !before.done && !after.done && before.done_at !== after.done_at,
+  );
+}
+
 function checkDueDateAfterCompletions(world: World, item: Item, task) {
   const message = `Applied once: item ${item.id} is due ${task.due_date}`;
   const lastCompleted = findMaximum(item.completions.map(({occurrence}) => occurrence));
@@ -122,23 +129,19 @@ function checkDueDateAfterCompletions(world: World, item: Item, task) {
     [task.id],
   );
   const getNextDate = date => getNextRuleDate(JSON.parse(repeat_rule), lastCompleted, date);
-  // The web advances by the server's approximation of the rule, and the app only rounds that up.
-  const latestDate = findMaximum([
-    getNextDate(lastCompleted),
-    ...item.completions
-      .filter(({actor}) => actor === 'web')
-      .map(({nextOccurrence}) => getNextDate(addDays(nextOccurrence, -1))),
-  ]);
+  // The server's own next date can stand, rounded up to the rule, if it came from a completed
+  // occurrence. The added hour covers a daylight saving shift across midnight.
+  const serverDates = listAdvances(item)
+    .filter(({before}) => readOccurrence(before) <= lastCompleted)
+    .map(({after}) => getNextDate(addDays(readOccurrence(after, HOUR_MS), -1)));
+  const latestDate = findMaximum([getNextDate(lastCompleted), ...serverDates]);
   assert(occurrence <= latestDate, `${message}, after ${latestDate}`);
 }
 
 /** 3. No completion advances a repeat twice, or appears twice in a History. */
 function checkAppliedOnce(world: World, item: Item, task) {
-  const advances = item.writes.filter(
-    ({before, after}) => before && !before.done && !after.done && before.done_at !== after.done_at,
-  );
   assert(
-    advances.length <= item.completions.length,
+    listAdvances(item).length <= item.completions.length,
     `Applied once: item ${item.id} advanced again`,
   );
   if (item.completions.length > 0 && ['fixedRepeat', 'foreignRepeat'].includes(item.kind)) {

@@ -27,7 +27,7 @@ export function createItem(id: number, kind: ItemKind, creator: string) {
     kind,
     creator,
     edits: {title: [] as Edit[], notes: [] as Edit[], dueAt: [] as Edit[]},
-    completions: [] as {actor: string; time: number; occurrence; nextOccurrence?}[],
+    completions: [] as {actor: string; time: number; occurrence}[],
     reopenings: [] as {actor: string; time: number}[],
     deletions: [] as {actor: string; time: number}[],
     /** Each write that the server applied, with the task before and after it. */

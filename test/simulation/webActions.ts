@@ -1,5 +1,5 @@
 import {parseTime} from '../../dev/server/model/serverEnvironment';
-import {DAY_MS, HOUR_MS, toLocalDateTime} from '../../src/shared/time';
+import {DAY_MS, toLocalDateTime} from '../../src/shared/time';
 import {isCreateUnacknowledged, type World} from './world';
 
 const LINK_PARAGRAPH = /<p><a href="#bitbell-repeat\/.*?<\/a><\/p>/;
@@ -88,14 +88,10 @@ function editPriority(world: World, task) {
 }
 
 function toggleDone(world: World, task, item) {
-  // The app may undo a daylight saving shift of the server's date, which can cross midnight.
-  const nextOccurrence = readOccurrence(
-    world.server.web.updateTask(task.id, {done: !task.done}),
-    HOUR_MS,
-  );
+  world.server.web.updateTask(task.id, {done: !task.done});
   const record = {actor: 'web', time: world.getTimestamp()};
   if (task.done) item.reopenings.push(record);
-  else item.completions.push({...record, occurrence: readOccurrence(task), nextOccurrence});
+  else item.completions.push({...record, occurrence: readOccurrence(task)});
 }
 
 function deleteOnWeb(world: World, task, item) {

@@ -229,6 +229,14 @@ describe('a refusal', () => {
       expect(await getOnlyReminder(phone)).toMatchObject({title: 'Base', syncState: 'error'});
     });
 
+    it('is withdrawn when the task is edited elsewhere', async () => {
+      await scenario.advanceBy(5000);
+      web.updateTask(1, {priority: 5});
+      await poll(phone);
+
+      expect(await getSyncState()).toBe('synced');
+    });
+
     it('deletes on Retry', async () => {
       server.setRequestInterceptor(null);
       await engine.retryChange((await getOnlyReminder(phone)).id);

@@ -159,6 +159,12 @@ function listLostTexts(versions: Versions, conflicts: SyncedField[], values: Syn
     .filter(({text}) => text !== '');
 }
 
+/** A deletion that the server refused stays queued for Retry, until the task is edited elsewhere. */
+function mergeDeletion({changes: {deletedAt}, baseSnapshot, remoteSnapshot}: Versions) {
+  const isEdited = baseSnapshot && baseSnapshot.task.updatedAt !== remoteSnapshot.task.updatedAt;
+  return isEdited ? null : deletedAt;
+}
+
 function resolveVersions(input: MergeInput): Versions {
   const remote = decodeTask(input.remoteSnapshot, input.timeZone);
   const {base, changes} = resolveSentWrite({...input, remote});
@@ -198,7 +204,7 @@ export function mergeReminder(input: MergeInput): MergeResult {
   const editedAt = pickFields(changes.editedAt, keptFields);
   return {
     values,
-    changes: {...NO_PENDING_CHANGES, editedAt, advance, deletedAt: changes.deletedAt},
+    changes: {...NO_PENDING_CHANGES, editedAt, advance, deletedAt: mergeDeletion(versions)},
     lostTexts: listLostTexts(versions, conflicts, values),
     isReopened: isReopenedBy(versions, values),
     remoteCompletion: findRemoteCompletion(versions, values),
