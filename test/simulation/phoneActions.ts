@@ -17,7 +17,7 @@ import {addDays} from '../../src/shared/time';
 import {pickTiming} from './items';
 import {isCreateUnacknowledged, type World} from './world';
 
-export async function createOnPhone(world: World, device) {
+async function createOnPhone(world: World, device) {
   const item = world.addItem(world.random.pickItem(['oneOff', 'fixedRepeat', 'free']), device.name);
   const title = `${item.id} v${world.createVersion()}`;
   const timing = pickTiming(world.random, item.kind);

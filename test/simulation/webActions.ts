@@ -28,7 +28,7 @@ export function readOccurrence(task, shiftMs = 0): string {
   return toLocalDateTime(isDateOnly ? dueAt - DAY_MS / 2 : dueAt + shiftMs, timeZone).date;
 }
 
-export function createOnWeb(world: World) {
+function createOnWeb(world: World) {
   const {random, server} = world;
   const item = world.addItem(random.pickItem(['oneOff', 'foreignRepeat', 'free']), 'web');
   const fieldsByKind = {

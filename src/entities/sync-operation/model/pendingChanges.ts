@@ -7,7 +7,7 @@ export type SyncedField = (typeof SYNCED_FIELDS)[number];
 export const MAX_OPERATION_DELAY_MS = 5 * MINUTE_MS;
 
 /** The occurrences of a repeat that were completed. Both bounds are inclusive. */
-export interface OccurrenceRange {
+interface OccurrenceRange {
   fromDate: LocalDate;
   throughDate: LocalDate;
 }
@@ -19,7 +19,7 @@ export interface RepeatAdvance extends OccurrenceRange {
   isRecorded: boolean;
 }
 
-export interface HeldCompletion {
+interface HeldCompletion {
   completionId: string;
   completedAt: number;
   holdUntil: number;

@@ -24,7 +24,8 @@ export async function readCheckpoint(
 }
 
 export function deleteCheckpoint(executor: SqlExecutor): Promise<void> {
-  return executor.execute('DELETE FROM sync_checkpoint');
+  // Without a condition SQLite writes even to an empty table, which fails on a full disk.
+  return executor.execute('DELETE FROM sync_checkpoint WHERE base_url IS NOT NULL');
 }
 
 export async function writeCheckpoint(transaction: SqlExecutor, checkpoint: SyncCheckpoint) {

@@ -2,7 +2,7 @@ import {MAX_OPERATION_DELAY_MS} from '../../../entities/sync-operation';
 import type {SqlExecutor} from '../../../shared/db';
 import {TRANSIENT_FAILURES} from '../model/retryPolicy';
 
-export interface QueueSummary {
+interface QueueSummary {
   pendingCount: number;
   errorCount: number;
   missingCount: number;

@@ -14,7 +14,7 @@ export interface RepeatLink {
   timeZone: string;
 }
 
-export interface DescriptionParts {
+interface DescriptionParts {
   notesHtml: string;
   /** The link's paragraph, or an empty string. */
   linkHtml: string;

@@ -33,7 +33,7 @@ import type {SyncContext} from './syncContext';
 import {getSyncedValues, isSameSchedule} from './syncedValues';
 import {buildTaskSnapshot, getLinkFields, parseBaseSnapshot} from './taskSnapshot';
 
-export type MergeContext = Pick<
+type MergeContext = Pick<
   SyncContext,
   'services' | 'projects' | 'clockOffsetMs' | 'onTimeGraceMinutes'
 >;

@@ -19,7 +19,7 @@ import {hasNewDoneAt, resolveSentWrite, type MergeBase, type SentWrite} from './
 import {isSameSchedule, isSameValue, pickFields, type SyncedValues} from './syncedValues';
 import type {TaskSnapshot} from './taskSnapshot';
 
-export interface MergeInput {
+interface MergeInput {
   local: SyncedValues;
   /** Must have no held completion. */
   changes: PendingChanges;

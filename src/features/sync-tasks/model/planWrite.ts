@@ -6,7 +6,7 @@ import type {SentWrite} from './sentWrite';
 import {pickFields, type SyncedValues} from './syncedValues';
 import type {TaskSnapshot} from './taskSnapshot';
 
-export interface PlannedWrite {
+interface PlannedWrite {
   fields: Partial<RemoteTaskFields>;
   sentWrite: SentWrite;
   /** The changes that this request leaves for a later one. */

@@ -8,7 +8,7 @@ export interface SyncProgress {
   totalCount: number;
 }
 
-export class SyncAbortedError extends Error {
+class SyncAbortedError extends Error {
   constructor() {
     super('Sync run was aborted');
   }
