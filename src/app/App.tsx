@@ -3,9 +3,9 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {createQueryClient} from './providers/queryClient';
+import {createQueryClient} from './bootstrap/queryClient';
 import type {AppRuntime} from './runtime';
-import {StartupGate} from './StartupGate';
+import {StartupGate} from './bootstrap/StartupGate';
 
 export function App({runtime}: {runtime: AppRuntime}) {
   const [queryClient] = useState(createQueryClient);

@@ -6,7 +6,7 @@ import {createTestPlatform} from '../../../test/createTestPlatform';
 import {createTimedReminder} from '../../../test/reminderFactory';
 import {DEFAULT_SETTINGS, saveSettings} from '../../entities/settings';
 import {RenderErrorBoundary} from '../errors/RenderErrorBoundary';
-import {AppearanceProvider} from '../providers/AppearanceProvider';
+import {AppearanceProvider} from '../bootstrap/AppearanceProvider';
 
 let backListeners;
 

@@ -1,14 +1,14 @@
 import {useQuery} from '@tanstack/react-query';
-import {DEFAULT_SETTINGS, getSettingsQuery} from '../entities/settings';
-import {NewerDatabaseError} from '../shared/db';
-import {strings} from '../shared/locale';
-import {ScreenContainer} from '../shared/ui';
-import {FatalErrorScreen} from './errors/FatalErrorScreen';
-import {RenderErrorBoundary} from './errors/RenderErrorBoundary';
-import {NavigationRoot} from './navigation/NavigationRoot';
-import {AppearanceProvider} from './providers/AppearanceProvider';
-import {SessionProvider} from './providers/SessionProvider';
-import type {AppRuntime} from './runtime';
+import {DEFAULT_SETTINGS, getSettingsQuery} from '../../entities/settings';
+import {NewerDatabaseError} from '../../shared/db';
+import {strings} from '../../shared/locale';
+import {ScreenContainer} from '../../shared/ui';
+import {FatalErrorScreen} from '../errors/FatalErrorScreen';
+import {RenderErrorBoundary} from '../errors/RenderErrorBoundary';
+import {NavigationRoot} from '../navigation/NavigationRoot';
+import {AppearanceProvider} from './AppearanceProvider';
+import {SessionProvider} from './SessionProvider';
+import type {AppRuntime} from '../runtime';
 
 /** Draws nothing until the theme is known, then the screens or the reason they cannot open. */
 export function StartupGate({runtime}: {runtime: AppRuntime}) {
