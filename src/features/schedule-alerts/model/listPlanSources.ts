@@ -14,7 +14,7 @@ import {
   listUpcomingSources,
 } from '../api/alertSources';
 import {compareAlerts, type AlertContext, type AlertSource} from './alert';
-import {findFirstOmittedAlert, PLAN_CAPACITY} from './planAlerts';
+import {listNearestFirstAlerts, PLAN_CAPACITY} from './planAlerts';
 
 /** The window of a plan that has room for every alert. It reaches past the year 9999. */
 const UNBOUNDED_DURATION_MS = 10_000 * 366 * DAY_MS;
@@ -58,13 +58,14 @@ export async function listPlanSources(
   const planWindow = {now, localTime, defaultAlertTime, durationMs: UNBOUNDED_DURATION_MS};
   // After travel, a delivered alert can be ahead again. Its row takes no entry of the plan.
   const upcomingLimit = PLAN_CAPACITY + 1 + deliveredIds.size;
-  const sources = await listUpcomingSources(transaction, thresholds, upcomingLimit);
+  let sources = await listUpcomingSources(transaction, thresholds, upcomingLimit);
 
   let page = {offset: 0, limit: PLAN_CAPACITY};
   for (;;) {
     const repeats = await listOverdueRepeats(transaction, thresholds, planWindow, page);
-    sources.push(...repeats);
-    const omittedAlert = findFirstOmittedAlert(sources, context);
+    const nearestAlerts = listNearestFirstAlerts([...sources, ...repeats], context);
+    sources = [...new Set(nearestAlerts.map(alert => alert.reminder))];
+    const omittedAlert = nearestAlerts[PLAN_CAPACITY];
     if (omittedAlert) planWindow.durationMs = omittedAlert.fireAt - now;
     const isAfterPlan = (repeat: AlertSource) =>
       omittedAlert !== undefined &&

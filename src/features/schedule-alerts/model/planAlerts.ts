@@ -45,12 +45,12 @@ function takeNearestAlerts(
   return alerts;
 }
 
-/** Returns the nearest due or snoozed alert that no plan has room for. Nothing later is planned. */
-export function findFirstOmittedAlert(
+/** Returns the due and snoozed alerts that a plan has room for, and the next one. */
+export function listNearestFirstAlerts(
   reminders: readonly AlertSource[],
   context: AlertContext,
-): ReminderAlert | undefined {
-  return takeNearestAlerts(reminders, 'first', PLAN_CAPACITY + 1, context)[PLAN_CAPACITY];
+): ReminderAlert[] {
+  return takeNearestAlerts(reminders, 'first', PLAN_CAPACITY + 1, context);
 }
 
 /** Fires just after the last planned alert, which leaves time to open the app before the next. */
