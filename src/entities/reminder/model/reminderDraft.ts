@@ -42,6 +42,19 @@ export function getDraftChanges(
   return Object.fromEntries(changedFields.map(field => [field, draft[field]]));
 }
 
+/**
+ * Returns `timing`, with the stored value of each part that the user left as in `initialTiming`.
+ * A completion or a pull can change the stored timing while the editor is open.
+ */
+export function mergeTiming(initialTiming: Timing, timing: Timing, storedTiming: Timing): Timing {
+  if (storedTiming.date === null) return timing;
+  const selectPart = <Part extends keyof Timing>(part: Part) =>
+    JSON.stringify(timing[part]) === JSON.stringify(initialTiming[part])
+      ? storedTiming[part]
+      : timing[part];
+  return {date: selectPart('date'), time: selectPart('time'), repeatRule: selectPart('repeatRule')};
+}
+
 /** Trims a title and joins pasted lines. SQLite drivers cut a string at a NUL character. */
 export function normalizeTitle(title: string): string {
   return title

@@ -1,9 +1,14 @@
 import {createReminder, editReminder, InvalidDraftError} from '..';
 import {createTestDevice} from '../../../../test/createTestDevice';
-import {createReminderWithFile, createTimedReminder} from '../../../../test/reminderFactory';
+import {
+  completeOccurrence,
+  createReminderWithFile,
+  createTimedReminder,
+} from '../../../../test/reminderFactory';
 import {listAttachments} from '../../../entities/attachment';
 import {
   buildDraft,
+  EMPTY_TIMING,
   findReminder,
   purgeReminder,
   selectReminders,
@@ -58,6 +63,33 @@ it('keeps a field that changed elsewhere while the editor was open', async () =>
     title: 'Water herbs',
     notes: 'From the web',
   });
+});
+
+it('does not reopen an occurrence that was completed while the editor changed its time', async () => {
+  const device = await createTestDevice();
+  const timing = {date: '2027-01-11', time: '08:00', repeatRule: {kind: 'daily'}};
+  const reminder = await createTimedReminder(device, timing);
+  await completeOccurrence(device, reminder);
+
+  await editReminder(device, buildEdit(reminder, {timing: {...timing, time: '10:00'}}));
+
+  expect(await findReminder(device.database, reminder.id)).toMatchObject({
+    dueLocalDate: '2027-01-12',
+    dueLocalTime: '10:00',
+  });
+});
+
+it("keeps the editor's date for a new time when the date was removed meanwhile", async () => {
+  const device = await createTestDevice();
+  const reminder = await createTimedReminder(device, {date: '2027-01-12'});
+  await editReminder(device, buildEdit(reminder, {timing: EMPTY_TIMING}));
+  const timing = {...EMPTY_TIMING, date: '2027-01-12', time: '10:00'};
+
+  await editReminder(device, buildEdit(reminder, {timing}));
+
+  expect((await findReminder(device.database, reminder.id)).dueAt).toBe(
+    Date.parse('2027-01-12T10:00:00Z'),
+  );
 });
 
 it('saves an edit beside an unchanged title that is past the limit', async () => {

@@ -12,7 +12,9 @@ import {
   EMPTY_DRAFT,
   findReminder,
   getDraftChanges,
+  getTiming,
   insertReminders,
+  mergeTiming,
   normalizeNotes,
   normalizeTitle,
   updateReminderFields,
@@ -106,8 +108,8 @@ export async function createReminder(
  * while the editor was open, the draft becomes a new reminder, so that the edit is not lost.
  */
 export async function editReminder(services: AppServices, edit: ReminderEdit): Promise<string> {
-  const {reminderId, draft, addedAttachments = [], removedAttachments = []} = edit;
-  const changes = getDraftChanges(edit.initialDraft, draft);
+  const {reminderId, initialDraft, draft, addedAttachments = [], removedAttachments = []} = edit;
+  const changes = getDraftChanges(initialDraft, draft);
   assertValid(changes);
 
   const savedId = await services.commitChange(async transaction => {
@@ -123,8 +125,10 @@ export async function editReminder(services: AppServices, edit: ReminderEdit): P
       assertWritable(reminder);
       await enqueueLocalChange(transaction, reminderId, {kind: 'edit', fields}, context.now);
     }
+    const storedTiming = getTiming(reminder, context.timeZone);
+    const timing = changes.timing && mergeTiming(initialDraft.timing, changes.timing, storedTiming);
     await updateReminderFields(transaction, reminderId, {
-      ...buildFields(changes, context.timeZone),
+      ...buildFields({...changes, timing}, context.timeZone),
       updatedAt: context.now,
     });
     await attachFiles(transaction, reminderId, addedAttachments);
