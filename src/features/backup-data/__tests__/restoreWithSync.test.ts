@@ -93,6 +93,22 @@ describe.each<[RestoreMode, string]>([
     expect(await listCompletions(target)).toHaveLength(2);
   });
 
+  it.each([
+    ['notes', {description: 'Ask for the fast track'}],
+    ['due date', {due_date: '2027-02-01T12:00:00Z'}],
+  ])('duplicates no task that was uploaded after the backup and got new %s', async (_, patch) => {
+    const setup = await createSetup({isConnected: false});
+    const archive = await saveBackup(setup.source);
+    await connectTestDevice(setup.source, setup.server);
+    await setup.source.platform.clock.advanceBy(60_000);
+    setup.server.web.updateTask(await setup.getTaskId(setup.passport), patch);
+
+    const target = await restoreAndConnect(setup, archive);
+
+    expect(await listTitles(target)).toEqual(SAMPLE_TITLES);
+    expect(setup.listServerTitles()).toEqual(SAMPLE_TITLES);
+  });
+
   it('writes nothing to a server that matches the backup', async () => {
     const setup = await createSetup();
     const expectedTasks = setup.server.web.listTasks();
@@ -218,6 +234,34 @@ describe.each<RestoreMode>(['merge', 'replace'])(
     });
   },
 );
+
+it('merges a task that was uploaded after the backup and renamed, by its notes and schedule', async () => {
+  const setup = await createSetup({isConnected: false});
+  const {server, source, passport} = setup;
+  const archive = await saveBackup(source);
+  await connectTestDevice(source, server);
+  server.web.updateTask(await setup.getTaskId(passport), {title: 'Renew both passports'});
+  const target = await setup.createTarget();
+  await connectTestDevice(target, server);
+
+  await restoreFile(target, archive, 'merge');
+
+  expect(await listTitles(target)).toHaveLength(SAMPLE_TITLES.length);
+});
+
+it('keeps a reminder apart from an older task that shares only its title', async () => {
+  const setup = await createSetup({isConnected: false});
+  const {server, source} = setup;
+  server.web.createTask({title: 'Dentist', due_date: '2027-02-01T12:00:00Z'});
+  await source.platform.clock.advanceBy(3_600_000);
+  await createReminder(source, {title: 'Dentist'});
+  const target = await setup.createTarget();
+  await connectTestDevice(target, server);
+
+  await restoreFile(target, await saveBackup(source), 'merge');
+
+  expect(await listTitles(target)).toEqual(['Dentist', 'Dentist', ...SAMPLE_TITLES]);
+});
 
 it('keeps the token and the server address out of the backup', async () => {
   const {source} = await createSetup();

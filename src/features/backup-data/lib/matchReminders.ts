@@ -1,18 +1,44 @@
 import {getOccurrenceKey, type Reminder} from '../../../entities/reminder';
+import {MINUTE_MS} from '../../../shared/time';
 import {getServerIdentity} from './serverLink';
 
+/** Covers the difference between the clocks of a phone and the server. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+/** Returns null for a reminder that the key does not apply to. */
+type GetKey = (reminder: Reminder) => string | null;
+type CanMatch = (fileReminder: Reminder, phoneReminder: Reminder) => boolean;
+
 /** A repeat's due date moves on, so only its rule counts. */
-function getContentKey(reminder: Reminder): string {
-  const {title, notes, repeatRule} = reminder;
-  return JSON.stringify([title, notes, repeatRule ?? getOccurrenceKey(reminder)]);
+function getScheduleKey(reminder: Reminder) {
+  return reminder.repeatRule ?? getOccurrenceKey(reminder);
 }
+
+const getContentKey: GetKey = reminder =>
+  JSON.stringify([reminder.title, reminder.notes, getScheduleKey(reminder)]);
+
+/** Each key omits one field, which can have been edited on the server. */
+const PARTIAL_CONTENT_KEYS: readonly GetKey[] = [
+  reminder => JSON.stringify([reminder.title, getScheduleKey(reminder)]),
+  reminder => JSON.stringify([reminder.title, reminder.notes]),
+  reminder =>
+    reminder.notes === '' ? null : JSON.stringify([reminder.notes, getScheduleKey(reminder)]),
+];
+
+const isOnlyPhoneLinked: CanMatch = (fileReminder, phoneReminder) =>
+  fileReminder.remoteId === null && phoneReminder.remoteId !== null;
+
+const isTaskCreatedAfterLastEdit: CanMatch = (fileReminder, phoneReminder) =>
+  isOnlyPhoneLinked(fileReminder, phoneReminder) &&
+  (phoneReminder.remoteCreatedAt ?? 0) >= fileReminder.updatedAt - CLOCK_TOLERANCE_MS;
 
 /**
  * Returns the phone's version of each file reminder that has one, by the file reminder's id. Two
  * reminders are the same when they share, in this order:
  * 1. the server task, which each phone pulls under an id of its own;
  * 2. the id;
- * 3. the content, when only the phone's is linked: the task was uploaded after the backup.
+ * 3. the content, when only the phone's is linked: the task was uploaded after the backup;
+ * 4. two of title, notes and schedule, when that task is also newer than the file's reminder.
  */
 export function matchReminders(
   fileReminders: readonly Reminder[],
@@ -21,18 +47,19 @@ export function matchReminders(
   const matches = new Map<string, Reminder>();
   const matchedPhoneIds = new Set<string>();
 
-  type GetKey = (reminder: Reminder) => string | null;
-  function matchByKey(getFileKey: GetKey, getPhoneKey: GetKey = getFileKey): void {
+  function matchByKey(getKey: GetKey, canMatch: CanMatch = () => true): void {
     const candidatesByKey = new Map<string | null, Reminder[]>();
     for (const reminder of phoneReminders.filter(({id}) => !matchedPhoneIds.has(id))) {
-      const key = getPhoneKey(reminder);
+      const key = getKey(reminder);
       const candidates = candidatesByKey.get(key) ?? [];
       candidates.push(reminder);
       if (key !== null) candidatesByKey.set(key, candidates);
     }
     for (const reminder of fileReminders.filter(({id}) => !matches.has(id))) {
-      const match = candidatesByKey.get(getFileKey(reminder))?.shift();
+      const candidates = candidatesByKey.get(getKey(reminder)) ?? [];
+      const match = candidates.find(candidate => canMatch(reminder, candidate));
       if (!match) continue;
+      candidates.splice(candidates.indexOf(match), 1);
       matches.set(reminder.id, match);
       matchedPhoneIds.add(match.id);
     }
@@ -40,9 +67,7 @@ export function matchReminders(
 
   matchByKey(getServerIdentity);
   matchByKey(({id}) => id);
-  matchByKey(
-    reminder => (reminder.remoteId === null ? getContentKey(reminder) : null),
-    reminder => (reminder.remoteId === null ? null : getContentKey(reminder)),
-  );
+  matchByKey(getContentKey, isOnlyPhoneLinked);
+  PARTIAL_CONTENT_KEYS.forEach(getKey => matchByKey(getKey, isTaskCreatedAfterLastEdit));
   return matches;
 }
