@@ -2,7 +2,7 @@ import {applyTimeZone, moveReminder, skipOccurrence, undoReschedule} from '..';
 import {createTestDevice} from '../../../../test/createTestDevice';
 import {createTimedReminder} from '../../../../test/reminderFactory';
 import {selectCompletions} from '../../../entities/completion';
-import {findReminder} from '../../../entities/reminder';
+import {findReminder, updateReminderFields} from '../../../entities/reminder';
 
 const DAILY = {date: '2027-01-12', time: '08:00', repeatRule: {kind: 'daily'}};
 
@@ -49,6 +49,17 @@ it('restores the previous due time on undo', async () => {
   await undoReschedule(device, await moveReminder(device, reminder.id, '2027-02-01'));
 
   expect(await readDueAt(device, reminder)).toBe('2027-01-12T08:00:00.000Z');
+});
+
+it('restores the snooze on undo', async () => {
+  const device = await createTestDevice();
+  const {id} = await createTimedReminder(device, {date: '2027-01-11', time: '08:00'});
+  const snoozedUntil = Date.parse('2027-01-11T10:00:00Z');
+  await updateReminderFields(device.database, id, {snoozedUntil});
+
+  await undoReschedule(device, await moveReminder(device, id, '2027-02-01'));
+
+  expect((await findReminder(device.database, id)).snoozedUntil).toBe(snoozedUntil);
 });
 
 it.each([
