@@ -47,6 +47,19 @@ test('shows the date and the repeat as chips before saving', async ({page}) => {
   await expect(getButton(page, /^Remove/)).toHaveText(['Thu 14 Jan 19:00', 'Weekly']);
 });
 
+test("warns when today's default alert time has passed", async ({app, page}) => {
+  await app.setTime('2027-01-11T14:00');
+  await getField(page).fill('Pay bill today');
+
+  await expect(page.getByRole('alert')).toContainText('09:00 has passed');
+});
+
+test('says that two times a day need two reminders', async ({page}) => {
+  await getField(page).fill('Pills every day at 8am and 8pm');
+
+  await expect(page.getByRole('alert')).toContainText('“at 8am and 8pm” needs one reminder');
+});
+
 test("keeps a dismissed chip's words in the title", async ({app, page}) => {
   await getField(page).fill('Watch Friday');
   await getButton(page, 'Remove Fri 15 Jan').click();

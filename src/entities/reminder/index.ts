@@ -1,6 +1,7 @@
 export * from './api/dueTimeZone';
 export * from './api/reminderRepository';
 export * from './api/reminderRow';
+export * from './lib/describePassedAlert';
 export * from './lib/formatAlertOptions';
 export * from './lib/formatSchedule';
 export * from './model/reminder';

@@ -5,10 +5,9 @@ import {
   getUtcMidnight,
   HOUR_MS,
   MINUTE_MS,
-  toLocalDateTime,
-  toTimestamp,
 } from '../../../shared/time';
 import {buildClockTime} from './dayGrammar';
+import {addDuration} from './offsetGrammar';
 import {AFTER_TITLE, type ParseContext, type Phrase, type PhraseMeaning} from './phrase';
 
 // Without refiners, each result is one date or one time. They are filtered and combined here.
@@ -41,18 +40,6 @@ function readComponents({start}: ParsedResult) {
     hour: read('hour'),
     minute: read('minute'),
   };
-}
-
-/** Returns the first wall-clock minute that stands for an instant `durationMs` or more ahead. */
-function addDuration(durationMs: number, {now, timeZone}: ParseContext): PhraseMeaning {
-  const earliest = now - (now % MINUTE_MS) + Math.max(durationMs, MINUTE_MS);
-  let timestamp = earliest;
-  // A time in the hour that daylight saving doubles would be stored as its first instance.
-  while (toTimestamp(toLocalDateTime(timestamp, timeZone), timeZone) < earliest)
-    timestamp += MINUTE_MS;
-  const {date, time} = toLocalDateTime(timestamp, timeZone);
-  const [hour = 0, minute = 0] = time.split(':').map(Number);
-  return {date: {type: 'date', date}, time: {hour, minute, isAmbiguous: false}};
 }
 
 function parseOffset(result: ParsedResult, context: ParseContext): PhraseMeaning | null {

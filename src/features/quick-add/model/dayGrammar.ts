@@ -1,4 +1,11 @@
-import {addDays, findWeekdayOnOrAfter, getStartOfWeek, getWeekday} from '../../../shared/time';
+import {
+  addDays,
+  buildLocalDate,
+  findWeekdayOnOrAfter,
+  getDateParts,
+  getStartOfWeek,
+  getWeekday,
+} from '../../../shared/time';
 import {
   AFTER_TITLE,
   OUTSIDE_TITLE,
@@ -34,6 +41,14 @@ export function buildClockTime(hourText: string, minuteText: string): ClockTime 
 function parseTime([hourText = '', minuteText = '']: string[]): PhraseMeaning | null {
   const time = buildClockTime(hourText, minuteText);
   return time && {time};
+}
+
+function parseSpokenTime([fraction = '', first, second = '']: string[]): PhraseMeaning | null {
+  const namedHour = parseCount(first || second);
+  if (namedHour < 1 || namedHour > 12) return null;
+  const hour = fraction === 'quarter to' ? namedHour - 1 || 12 : namedHour;
+  const minute = {'half past': 30, 'quarter past': 15, 'quarter to': 45}[fraction] ?? 0;
+  return {time: {hour, minute, isAmbiguous: true}};
 }
 
 function parseDayOfMonth([dayText]: string[]): PhraseMeaning | null {
@@ -100,17 +115,29 @@ export const DAY_RULES: readonly GrammarRule[] = [
     parse: (_, {today}) => ({date: {type: 'date', date: findWeekdayOnOrAfter(today, FRIDAY)}}),
   },
   {
+    pattern: '(?:the )?last day of (?:the|this) month',
+    parse: (_, {today}) => ({
+      date: {type: 'date', date: buildLocalDate({...getDateParts(today), day: 31})},
+    }),
+  },
+  {
     pattern: 'eod|(?:the )?end of (?:the )?day',
     parse: () => ({time: {hour: 17, minute: 0, isAmbiguous: false}}),
   },
   {
-    pattern: `(?:at )?(half|quarter) past (${COUNT})|at (?!\\d)(${COUNT})`,
-    parse([fraction, firstHour, secondHour = '']) {
-      const hour = parseCount(firstHour || secondHour);
-      const minute = {half: 30, quarter: 15}[fraction ?? ''] ?? 0;
-      return hour >= 1 && hour <= 12 ? {time: {hour, minute, isAmbiguous: true}} : null;
-    },
+    pattern: `(?:at )?(half past|quarter past|quarter to) (${COUNT})|at (?!\\d)(${COUNT})`,
+    parse: parseSpokenTime,
     positions: OUTSIDE_TITLE,
+  },
+  {
+    pattern: `(?:at )?(?!\\d)(${COUNT}) ([ap])m`,
+    parse: ([hour = '', meridiem]) => ({
+      time: {
+        hour: (parseCount(hour) % 12) + (meridiem === 'p' ? 12 : 0),
+        minute: 0,
+        isAmbiguous: false,
+      },
+    }),
   },
   {pattern: 'noon|midday', parse: () => ({time: {hour: 12, minute: 0, isAmbiguous: false}})},
   // The last minute of the named day, so that "friday midnight" stays on Friday.
@@ -122,6 +149,11 @@ export const DAY_RULES: readonly GrammarRule[] = [
   {pattern: '(\\d\\d)h(\\d\\d)', parse: parseTime},
   {pattern: `(?:at |@ ?)(\\d{1,2})(?:\\.(\\d\\d))?(?= ${FUNCTION_WORD} )`, parse: parseTime},
   {pattern: '(?:at |@ ?)(\\d{1,2})(?:\\.?(\\d\\d))?', parse: parseTime, positions: OUTSIDE_TITLE},
+  {
+    pattern: '(?<=around |(?:alarm|reminder) for )(\\d{1,2})(?:\\.(\\d\\d))?',
+    parse: parseTime,
+    positions: ['lineEnd', 'beforePhrase'],
+  },
   {
     pattern: `(\\d{1,2})(?:\\.(\\d\\d))?(?= *$| ${FUNCTION_WORD} )`,
     parse: parseTime,

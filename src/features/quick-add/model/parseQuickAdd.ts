@@ -5,6 +5,11 @@ import {resolveTiming} from './resolveTiming';
 
 /** Far past the title limit. A longer line is not searched. */
 const MAX_PARSED_LENGTH = 1000;
+/** Words that ask for the reminder, and are no part of its title. */
+const REQUEST_PREFIX =
+  /^(?:please )?(?:remind me|(?:set (?:a )?)?reminder|don['’]?t forget)(?::| to| about| of| that) /i;
+const MORNING_TITLE = /\b(?:wake|get up|alarm|breakfast|morning)\b/i;
+const EVENING_TITLE = /\b(?:dinner|supper|drinks|bedtime|evening)\b/i;
 
 export interface RecognizedPhrase extends TextRange {
   /** The chip that shows it. */
@@ -18,8 +23,8 @@ export interface QuickAddResult {
   timing: Timing;
   /** In line order. */
   phrases: RecognizedPhrase[];
-  /** The words of a repeat that no rule can express. They stay in the title. */
-  unsupportedRepeatText: string | null;
+  /** A repeat that no rule can express. Its words stay in the title. */
+  unsupportedRepeat: {text: string; needsSeveralReminders: boolean} | null;
 }
 
 /** In "sat 16 jan", the weekday only describes the date after it. */
@@ -66,8 +71,25 @@ function buildTitle(line: string, ranges: readonly TextRange[]): string {
     .map((piece, index) => (index < ranges.length ? piece.replace(/[\s,;:(–—-]+$/, '') : piece))
     .reduce((title, piece) => (/^[!?]/.test(piece) ? title + piece : `${title} ${piece}`))
     .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^remind me (?:to|about) /i, '');
+    .trim();
+}
+
+/** A sentence's capital letter passes to the title, unless its first word is like "iPhone". */
+function removeRequestPrefix(sentence: string): string {
+  const title = sentence.replace(REQUEST_PREFIX, '');
+  const needsCapital = /^[A-Z]/.test(sentence) && /^[a-z]+(?: |$)/.test(title);
+  return needsCapital ? title.charAt(0).toUpperCase() + title.slice(1) : title;
+}
+
+/** A title can tell am from pm: "Wake up at 6", "Dinner at 7". */
+function inferPeriod(title: string, {time, period}: PhraseMeaning): PhraseMeaning['period'] {
+  if (period || !time?.isAmbiguous || time.hour < 4) return period;
+  if (MORNING_TITLE.test(title)) return 'morning';
+  return EVENING_TITLE.test(title) && time.hour < 10 ? 'evening' : undefined;
+}
+
+function isUnsupportedRepeat({repeat}: Phrase): boolean {
+  return repeat === 'unsupported' || repeat === 'compound';
 }
 
 /** Splits one typed line into a title and a timing. */
@@ -79,21 +101,27 @@ export function parseQuickAdd(
   const getText = ({start, end}: TextRange) => line.slice(start, end);
   const getKey = (range: TextRange) => getText(range).toLowerCase();
   const found = line.length > MAX_PARSED_LENGTH ? [] : findPhrases(line, context);
-  const unsupportedRepeat = found.find(phrase => phrase.repeat === 'unsupported');
+  const unsupportedRepeat = found.find(isUnsupportedRepeat);
   const {selected, meaning} = selectPhrases(
     joinWeekdayAndDate(line, found).filter(
-      phrase => phrase.repeat !== 'unsupported' && !ignoredKeys.includes(getKey(phrase)),
+      phrase => !isUnsupportedRepeat(phrase) && !ignoredKeys.includes(getKey(phrase)),
     ),
   );
+  const title = removeRequestPrefix(buildTitle(line, selected));
   return {
-    title: buildTitle(line, selected),
-    timing: resolveTiming(meaning, context),
+    title,
+    timing: resolveTiming({...meaning, period: inferPeriod(title, meaning)}, context),
     phrases: selected.map(({start, end, repeat}) => ({
       start,
       end,
       kind: repeat ? 'repeat' : 'due',
       key: getKey({start, end}),
     })),
-    unsupportedRepeatText: unsupportedRepeat ? getText(unsupportedRepeat) : null,
+    unsupportedRepeat: unsupportedRepeat
+      ? {
+          text: getText(unsupportedRepeat),
+          needsSeveralReminders: unsupportedRepeat.repeat === 'compound',
+        }
+      : null,
   };
 }

@@ -36,7 +36,8 @@ export interface PhraseMeaning {
   date?: DateValue;
   time?: ClockTime;
   period?: DayPeriod;
-  repeat?: RepeatRule | 'weekly' | 'monthly' | 'yearly' | 'unsupported';
+  /** `compound`: more times a day, or days a month, than one reminder can have. */
+  repeat?: RepeatRule | 'weekly' | 'monthly' | 'yearly' | 'unsupported' | 'compound';
 }
 
 export type Position = 'lineStart' | 'lineEnd' | 'afterPhrase' | 'beforePhrase';

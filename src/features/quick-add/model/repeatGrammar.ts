@@ -15,9 +15,14 @@ const EVERY = '(?:every|each) ';
 const LIST_SEPARATOR = '(?: ?[,/&+] ?(?:and )?| and | )';
 const LIST_ITEM = `(?:${FULL_WEEKDAY}s|${WEEKDAY})`;
 const NTH_WEEKDAY = `(?:first|second|third|fourth|last|[1-4](?:st|nd|rd|th)) ${WEEKDAY}`;
+const WEEKDAY_LIST = `${LIST_ITEM}(?:${LIST_SEPARATOR}${LIST_ITEM})*`;
+const CLOCK_TIME = '\\d{1,2}(?:(?:[:.]\\d\\d)? ?[ap]m|:\\d\\d)';
+const DAY_NUMBER = '\\d{1,2}(?:st|nd|rd|th)';
+const AND = '(?: and | ?& ?)';
 const LAST_DAY_OF_MONTH = 31;
 
-const WORKDAYS: RepeatRule = {kind: 'weekly', weekdays: [1, 2, 3, 4, 5]};
+const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const WORKDAYS = {kind: 'weekly', weekdays: [1, 2, 3, 4, 5]} satisfies RepeatRule;
 const WEEKEND: RepeatRule = {kind: 'weekly', weekdays: [0, 6]};
 const FORTNIGHTLY: RepeatRule = {kind: 'interval', intervalDays: 14};
 
@@ -47,18 +52,29 @@ function parseInterval(count: number, unit: string): PhraseMeaning {
   if (unit === 'month' && count === 1) return {repeat: 'monthly'};
   if ((unit === 'year' && count === 1) || (unit === 'month' && count === 12))
     return {repeat: 'yearly'};
-  const unitDays = {day: 1, week: 7, fortnight: 14}[unit];
+  const unitDays = {day: 1, week: 7, wk: 7, fortnight: 14}[unit];
   return unitDays
     ? buildRepeat({kind: 'interval', intervalDays: count * unitDays})
     : {repeat: 'unsupported'};
 }
 
-function parseWeekdayList([list = '']: string[]): PhraseMeaning {
-  const weekdays = list
+function listNamedWeekdays(list: string): number[] {
+  return list
     .split(/\W+/)
     .map(parseWeekday)
     .filter(weekday => weekday >= 0);
-  return {repeat: {kind: 'weekly', weekdays}};
+}
+
+function parseWeekdayList([list = '']: string[]): PhraseMeaning {
+  return {repeat: {kind: 'weekly', weekdays: listNamedWeekdays(list)}};
+}
+
+function parseWeekdayExceptions([workdaysText, list = '']: string[]): PhraseMeaning {
+  const exceptions = listNamedWeekdays(list);
+  const weekdays = (workdaysText ? WORKDAYS.weekdays : ALL_WEEKDAYS).filter(
+    weekday => !exceptions.includes(weekday),
+  );
+  return buildRepeat({kind: 'weekly', weekdays});
 }
 
 function parseWeekdayRange([firstName = '', lastName = '']: string[]): PhraseMeaning {
@@ -68,8 +84,12 @@ function parseWeekdayRange([firstName = '', lastName = '']: string[]): PhraseMea
   return {repeat: {kind: 'weekly', weekdays}};
 }
 
-/** Where two rules match at one place, the longer match wins. */
+/** Where two rules match at one place, the longer match wins, and then the earlier rule. */
 export const REPEAT_RULES: readonly GrammarRule[] = [
+  {
+    pattern: '(daily|weekly|monthly)(?= (?:until|till|for \\d+) )',
+    parse: ([adverb = '']) => MEANING_BY_ADVERB[adverb] ?? null,
+  },
   {
     // These are also adjectives: "Send weekly report".
     pattern: `(${Object.keys(MEANING_BY_ADVERB).join('|')})`,
@@ -77,8 +97,20 @@ export const REPEAT_RULES: readonly GrammarRule[] = [
     positions: OUTSIDE_TITLE,
   },
   {
-    pattern: `${EVERY}(?:(other|second)|(${COUNT})(?:nd|rd|th)?)? ?(day|week|fortnight|month|quarter|year|hour|hr|minute|min)s?`,
+    pattern: `${EVERY}(?:(other|second)|(${COUNT})(?:nd|rd|th)?)? ?(day|week|wk|fortnight|month|quarter|year|hour|hr|h|minute|min)s?`,
     parse: ([other, count, unit = '']) => parseInterval(other ? 2 : parseCount(count || '1'), unit),
+  },
+  {
+    pattern: `(?:daily|${EVERY}day|(weekdays|${EVERY}weekday)),? (?:except|but not|but) (?:on )?(${WEEKDAY_LIST})`,
+    parse: parseWeekdayExceptions,
+  },
+  {
+    pattern:
+      `(?:twice|${COUNT} ?(?:times|x)) (?:daily|(?:a|per|each|every) day)|` +
+      `(?:at )?${CLOCK_TIME}(?:, ${CLOCK_TIME})*,?${AND}(?:at )?${CLOCK_TIME}|` +
+      `at \\d{1,2}${AND}\\d{1,2}(?: ?[ap]m)?|` +
+      `(?:${EVERY}|on the )${DAY_NUMBER}${AND}(?:the )?${DAY_NUMBER}(?: of ${EVERY}month)?`,
+    parse: () => ({repeat: 'compound'}),
   },
   {
     pattern: 'once (?:a|per) (day|week|fortnight|month|year)',
@@ -94,7 +126,7 @@ export const REPEAT_RULES: readonly GrammarRule[] = [
   },
   {pattern: `${EVERY}weekend|(?:on|at) weekends`, parse: () => ({repeat: WEEKEND})},
   {
-    pattern: `(?:${EVERY}|(?:weekly|${EVERY}week),? (?:on )?)(${LIST_ITEM}(?:${LIST_SEPARATOR}${LIST_ITEM})*)`,
+    pattern: `(?:${EVERY}|(?:weekly|${EVERY}week),? (?:on )?)(${WEEKDAY_LIST})`,
     parse: parseWeekdayList,
   },
   {
@@ -113,7 +145,7 @@ export const REPEAT_RULES: readonly GrammarRule[] = [
     }),
   },
   {
-    pattern: `(?:the )?${ORDINAL}(?: day)? of ${EVERY}month|${EVERY}${ORDINAL}(?: of the month)?`,
+    pattern: `(?:the )?${ORDINAL}(?: day)?(?: of)? ${EVERY}month|${EVERY}${ORDINAL}(?: of the month)?`,
     parse: ([first, second]) => buildRepeat({kind: 'monthly', dayOfMonth: Number(first || second)}),
   },
   {

@@ -36,12 +36,14 @@ const LAST_AFTERNOON_HOUR = 6;
 
 /** "Friday night at 1" is early on Saturday. */
 function isAfterMidnight(time: ClockTime | undefined, period: DayPeriod | undefined): boolean {
-  return period === 'night' && time !== undefined && time.hour < 5;
+  if (period !== 'night' || time === undefined) return false;
+  return time.hour < 5 || (time.hour === 12 && time.isAmbiguous && time.minute > 0);
 }
 
 function resolveHour(time: ClockTime, period: DayPeriod | undefined): number {
   const {hour, isAmbiguous} = time;
-  if (!isAmbiguous || hour === 12 || isAfterMidnight(time, period)) return hour;
+  if (isAfterMidnight(time, period)) return hour % 12;
+  if (!isAmbiguous || hour === 12) return hour;
   const isAfternoon = period ? period !== 'morning' : hour <= LAST_AFTERNOON_HOUR;
   return isAfternoon ? hour + 12 : hour;
 }
@@ -101,7 +103,7 @@ function resolveDate(value: DateValue, earliestDate: LocalDate): LocalDate {
 
 function resolveRule(repeat: PhraseMeaning['repeat'], date: LocalDate): RepeatRule | null {
   const {month, day: dayOfMonth} = getDateParts(date);
-  if (repeat === undefined || repeat === 'unsupported') return null;
+  if (repeat === undefined || repeat === 'unsupported' || repeat === 'compound') return null;
   if (repeat === 'weekly') return {kind: 'weekly', weekdays: [getWeekday(date)]};
   if (repeat === 'monthly') return {kind: 'monthly', dayOfMonth};
   return repeat === 'yearly' ? {kind: 'yearly', month, dayOfMonth} : normalizeRepeatRule(repeat);

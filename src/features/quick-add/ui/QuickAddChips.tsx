@@ -1,5 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {buildSchedule, formatDue, formatRepeatLabel} from '../../../entities/reminder';
+import {
+  buildSchedule,
+  describePassedAlert,
+  formatDue,
+  formatRepeatLabel,
+} from '../../../entities/reminder';
+import {useSettings} from '../../../entities/settings';
 import {strings} from '../../../shared/locale';
 import {useDisplayTime} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
@@ -11,15 +17,24 @@ interface QuickAddChipsProps {
   onDismiss: (kind: RecognizedPhrase['kind']) => void;
 }
 
+function describeUnsupportedRepeat(repeat: NonNullable<QuickAddResult['unsupportedRepeat']>) {
+  const {severalReminders, unsupportedRepeat} = strings.quickAdd;
+  return (repeat.needsSeveralReminders ? severalReminders : unsupportedRepeat)(repeat.text);
+}
+
 export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
   const text = strings.quickAdd;
   const displayTime = useDisplayTime();
-  const {timing, phrases, unsupportedRepeatText} = preview;
-  if (phrases.length === 0 && unsupportedRepeatText === null) return null;
+  const {defaultAlertTime} = useSettings();
+  const {timing, phrases, unsupportedRepeat} = preview;
+  if (phrases.length === 0 && unsupportedRepeat === null) return null;
 
   const dueLabel = formatDue(buildSchedule(timing, displayTime.timeZone), displayTime);
   const repeatLabel = timing.repeatRule && formatRepeatLabel(timing.repeatRule, displayTime);
   const hasDuePhrase = phrases.some(phrase => phrase.kind === 'due');
+  const warning = unsupportedRepeat
+    ? describeUnsupportedRepeat(unsupportedRepeat)
+    : describePassedAlert(timing, defaultAlertTime, displayTime);
   return (
     <View aria-live="polite" style={styles.chips}>
       {hasDuePhrase && (
@@ -32,9 +47,9 @@ export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
           onDismiss={() => onDismiss('repeat')}
         />
       )}
-      {unsupportedRepeatText !== null && (
+      {warning !== null && (
         <View style={styles.note}>
-          <InlineError message={text.unsupportedRepeat(unsupportedRepeatText)} />
+          <InlineError message={warning} />
         </View>
       )}
     </View>

@@ -1,9 +1,12 @@
 import {
+  describePassedAlert,
   formatDue,
   getOccurrenceKey,
+  getTiming,
   useChangeFailureMessage,
   type Schedule,
 } from '../../../entities/reminder';
+import {useSettings} from '../../../entities/settings';
 import {strings} from '../../../shared/locale';
 import {useDisplayTime, useServices} from '../../../shared/services';
 import type {LocalDate} from '../../../shared/time';
@@ -19,13 +22,19 @@ import {
 export function useRescheduleActions() {
   const services = useServices();
   const displayTime = useDisplayTime();
+  const {defaultAlertTime} = useSettings();
   const messages = useMessages();
   const showFailure = useChangeFailureMessage();
 
   function showUndoBar(result: RescheduleResult | null, formatText: (due: string) => string) {
     if (result === null) return;
+    const outcome = formatText(formatDue(result.schedule, displayTime));
+    const timing = getTiming(result.schedule, displayTime.timeZone);
+    const warning =
+      result.previousReminder.alertEnabled &&
+      describePassedAlert(timing, defaultAlertTime, displayTime);
     messages.showUndo({
-      text: formatText(formatDue(result.schedule, displayTime)),
+      text: warning ? `${outcome}. ${warning}` : outcome,
       onUndo: () => void undoReschedule(services, result).catch(showFailure),
     });
   }

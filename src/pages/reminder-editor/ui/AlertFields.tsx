@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {
   ALERT_REPEAT_CHOICES_MINUTES,
+  describePassedAlert,
   EARLY_ALERT_CHOICES_MINUTES,
   formatAlertInterval,
   formatEarlyAlert,
@@ -11,7 +12,7 @@ import {
 import {useSettings} from '../../../entities/settings';
 import {strings} from '../../../shared/locale';
 import {useDisplayTime, type DisplayTime} from '../../../shared/services';
-import {toTimestamp, type LocalTime} from '../../../shared/time';
+import type {LocalTime} from '../../../shared/time';
 import {ActionSheet, OptionRow, SwitchRow, type IconName} from '../../../shared/ui';
 
 interface AlertFieldsProps {
@@ -21,17 +22,15 @@ interface AlertFieldsProps {
 
 /** Says when the alert comes where the due time does not tell, and warns when it cannot come. */
 function describeAlert(
-  {date, time}: Timing,
+  timing: Timing,
   defaultAlertTime: LocalTime,
-  {now, timeZone, formatter}: DisplayTime,
+  displayTime: DisplayTime,
 ): string | undefined {
-  if (date === null) return strings.editor.alertNeedsDate;
-  const alertTime = time ?? defaultAlertTime;
-  const timeText = formatter.formatTime(alertTime);
-  if (toTimestamp({date, time: alertTime}, timeZone) <= now) {
-    return strings.editor.alertHasPassed(timeText);
-  }
-  return time === null ? strings.editor.alertAt(timeText) : undefined;
+  if (timing.date === null) return strings.editor.alertNeedsDate;
+  const warning = describePassedAlert(timing, defaultAlertTime, displayTime);
+  if (warning !== null) return warning;
+  if (timing.time !== null) return undefined;
+  return strings.editor.alertAt(displayTime.formatter.formatTime(defaultAlertTime));
 }
 
 export function AlertFields({draft, onChange}: AlertFieldsProps) {

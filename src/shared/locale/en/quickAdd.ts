@@ -1,6 +1,7 @@
 export const quickAdd = {
   label: 'Quick add',
   placeholder: 'Call mum fri 6pm',
+  severalReminders: (words: string) => `“${words}” needs one reminder for each time.`,
   save: 'Save reminder',
   openEditor: 'Open in editor',
   repeatFrom: (repeat: string, date: string) => `${repeat} · ${date}`,
