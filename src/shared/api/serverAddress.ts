@@ -10,7 +10,8 @@ const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?(\[[\da-f:.]+\]|[^\s/\\?#@:%[\]]+)(?::(\d+))?(\/[^\s\\?#]*)?(?:[?#]\S*)?$/i;
 const HOST_NAME_PATTERN = /^[\w\u00a1-\uffff-]+(\.[\w\u00a1-\uffff-]+)*\.?$/;
 /** The API root, or a page of the web app whose address was copied from a browser. */
-const ROUTE_SUFFIX_PATTERN = /\/(api\/v[12]|login|projects\/-?\d+|tasks\/\d+)(\/.*)?$/i;
+const ROUTE_SUFFIX_PATTERN =
+  /\/(api\/v[12]|login|projects\/-?\d+|tasks\/(\d+|by)|user\/settings)(\/.*)?$/i;
 
 const LOCAL_HOST_NAME_PATTERN = /^[\w-]+$|\.(local|lan|home\.arpa|internal)\.?$/;
 const LOCAL_IP_RANGES = ['loopback', 'private', 'linkLocal', 'carrierGradeNat', 'uniqueLocal'];

@@ -10,6 +10,8 @@ describe('parseServerAddress', () => {
     ['example.org/vikunja/api/v1/', 'https://example.org/vikunja'],
     ['example.org/api/v2', 'https://example.org'],
     ['https://example.org/projects/3/12?page=2#top', 'https://example.org'],
+    ['https://example.org/user/settings/api-tokens', 'https://example.org'],
+    ['https://example.org/tasks/tasks/by/upcoming', 'https://example.org/tasks'],
     ['https://example.org/login', 'https://example.org'],
     ['http://192.168.1.20:3456', 'http://192.168.1.20:3456'],
     ['http://[FD00:0::1]:3456/', 'http://[fd00::1]:3456'],
