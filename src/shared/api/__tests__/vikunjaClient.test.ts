@@ -103,3 +103,12 @@ describe('responses', () => {
     expect((await client.listTasks({afterId: 0})).data.tasks).toHaveLength(1);
   });
 });
+
+it('rejects a page that a cache repeats for a later afterId', async () => {
+  const {server, client, task} = setUpClient();
+  server.failNextRequest(createJsonResponse(200, [task], {'x-pagination-total-pages': '2'}));
+
+  await expect(client.listTasks({afterId: task.id})).rejects.toMatchObject({
+    kind: 'invalidResponse',
+  });
+});

@@ -5,7 +5,7 @@ import type {
   TaskServerClient,
   TaskServerResponse,
 } from '../taskServerClient';
-import {isTaskServerError, type TaskServerError} from '../taskServerError';
+import {isTaskServerError, TaskServerError} from '../taskServerError';
 import {createApiRequestSender, parseBody, parseIntegerHeader} from './apiRequest';
 import {listProjects} from './listProjects';
 import {PAGE_COUNT_HEADER, REQUESTED_PAGE_SIZE} from './pagination';
@@ -85,6 +85,8 @@ export function createVikunjaClient(options: VikunjaClientOptions): TaskServerCl
       const conditions = formatIdConditions(afterId, maxId);
       if (updatedSince !== undefined) conditions.push(formatUpdatedCondition(updatedSince));
       const page = await queryTasks(conditions, 'asc', REQUESTED_PAGE_SIZE);
+      // A cache that ignores the query would repeat one page forever.
+      if (page.tasks.some(task => task.id <= afterId)) throw new TaskServerError('invalidResponse');
       return {
         data: {
           tasks: page.tasks.filter(task => task.updatedAt >= (updatedSince ?? -Infinity)),
