@@ -104,6 +104,19 @@ describeContract('listing', registerUser => {
     });
   });
 
+  it('marks the child of an archived project', async () => {
+    const parent = await user.callApi('PUT', '/projects', {title: 'Garden'});
+    const {id} = await user.callApi('PUT', '/projects', {
+      title: 'Shed',
+      parent_project_id: parent.id,
+    });
+    await user.callApi('POST', `/projects/${parent.id}`, {title: 'Garden', is_archived: true});
+
+    const {data: projects} = await user.client.listProjects();
+
+    expect(projects.find(project => project.id === id).isArchived).toBe(true);
+  });
+
   it('pages through projects and discards the Favorites pseudo-project', async () => {
     const expectedIds = [user.projectId];
     while (expectedIds.length < ITEM_COUNT_PAST_PAGE_LIMIT) {

@@ -4,8 +4,14 @@ import {DELETED_RESULT, paginateItems, type RouteContext, type Routes} from './r
 const FAVORITES = {id: -1, title: 'Favorites', is_archived: false, owner: null};
 const SAVED_FILTER = {id: -2, title: 'My Open Tasks', is_archived: false, owner: null};
 
-function toProjectDocument({id, title, isArchived, owner}: Project) {
-  return {id, title, is_archived: isArchived, owner: {id: owner.id, username: owner.username}};
+function toProjectDocument({id, title, isArchived, parentId, owner}: Project) {
+  return {
+    id,
+    title,
+    is_archived: isArchived,
+    parent_project_id: parentId,
+    owner: {id: owner.id, username: owner.username},
+  };
 }
 
 function getAdministeredProject({projects, authenticate, id}: RouteContext): Project {
@@ -39,8 +45,9 @@ export const projectRoutes: Routes = {
   },
 
   'PUT /projects': ({projects, authenticate, request}) => {
-    const {title} = request.body as {title: string};
-    return {status: 201, json: toProjectDocument(projects.createProject(authenticate(), title))};
+    const body = request.body as {title: string; parent_project_id?: number};
+    const project = projects.createProject(authenticate(), body.title, body.parent_project_id);
+    return {status: 201, json: toProjectDocument(project)};
   },
 
   'POST /projects/:id': context => {

@@ -9,6 +9,8 @@ export interface Project {
   id: number;
   title: string;
   isArchived: boolean;
+  /** 0 at the top level. The model passes no state from a parent to its children. */
+  parentId: number;
   owner: User;
   /** The permission of each user that the project is shared with. */
   shares: Map<User, number>;
@@ -51,8 +53,15 @@ export function createProjectStore() {
     listReadableProjects: (user: User) =>
       [...projects.values()].filter(project => getPermission(project, user) !== undefined),
 
-    createProject(owner: User, title: string): Project {
-      const project = {id: ++highestId, title, isArchived: false, owner, shares: new Map()};
+    createProject(owner: User, title: string, parentId = 0): Project {
+      const project = {
+        id: ++highestId,
+        title,
+        isArchived: false,
+        parentId,
+        owner,
+        shares: new Map(),
+      };
       projects.set(project.id, project);
       return project;
     },

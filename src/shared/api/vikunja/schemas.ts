@@ -50,6 +50,7 @@ export const projectSchema = z.object({
   id: z.int(),
   title: z.string(),
   is_archived: z.boolean(),
+  parent_project_id: z.int().nullish(),
   max_permission: z.int().nullish(),
   owner: z.object({username: z.string()}).nullish(),
 });
