@@ -1,5 +1,6 @@
 /** @jest-environment node */
-import {discoverServer} from '../../src/shared/api';
+import {discoverServer, endSession} from '../../src/shared/api';
+import {systemClock} from '../../src/shared/platform';
 import {createAccountClient, describeContract, transport} from './contractServer';
 
 const PROJECT_PERMISSIONS = ['read_all', 'read_one'];
@@ -48,6 +49,15 @@ describeContract('authentication', registerUser => {
       accessToken: 'unknown',
       refreshToken: user.account.credentials.refreshToken && 'unknown',
     };
+
+    await expect(
+      createAccountClient(user.account, {credentials}).getTaskSummary(),
+    ).rejects.toMatchObject({kind: 'unauthorized'});
+  });
+
+  it('refuses to refresh a session that was ended', async () => {
+    await endSession({...user.account, transport, clock: systemClock});
+    const credentials = {...user.account.credentials, accessToken: 'expired'};
 
     await expect(
       createAccountClient(user.account, {credentials}).getTaskSummary(),

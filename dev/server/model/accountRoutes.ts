@@ -59,6 +59,12 @@ export const accountRoutes: Routes = {
     return toTokenResult(accounts.refreshSession(refreshToken));
   },
 
+  'POST /user/logout': ({environment, accounts, request}) => {
+    if (environment.isBefore('2.0')) return createRouteNotFoundResult();
+    accounts.endSession(request.headers.authorization?.replace('Bearer ', '') ?? '');
+    return {json: {message: 'Logged out.'}};
+  },
+
   'GET /user': ({authenticate}) => {
     const {id, username, defaultProjectId} = authenticate('other.user');
     return {json: {id, username, settings: {default_project_id: defaultProjectId}}};

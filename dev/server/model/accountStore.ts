@@ -19,6 +19,8 @@ interface Grant {
   expiresAt: number;
   /** Present for an API token. A login token may use every route. */
   permissions?: TokenPermissions;
+  /** Present for an access token that was issued with a refresh token. */
+  refreshToken?: string;
 }
 
 export interface IssuedTokens {
@@ -34,9 +36,14 @@ export function createAccountStore(environment: ServerEnvironment) {
   const refreshGrants = new Map<string, Grant>();
   let tokenCount = 0;
 
-  function addGrant(grants: Map<string, Grant>, user: User, lifetimeMs: number): string {
+  function addGrant(
+    grants: Map<string, Grant>,
+    user: User,
+    lifetimeMs: number,
+    refreshToken?: string,
+  ): string {
     const token = `session${++tokenCount}`;
-    grants.set(token, {user, expiresAt: environment.getTimestamp() + lifetimeMs});
+    grants.set(token, {user, expiresAt: environment.getTimestamp() + lifetimeMs, refreshToken});
     return token;
   }
 
@@ -50,9 +57,10 @@ export function createAccountStore(environment: ServerEnvironment) {
     if (environment.isBefore('2.0')) {
       return {accessToken: addGrant(accessGrants, user, SESSION_LIFETIME_MS), refreshToken: null};
     }
+    const refreshToken = addGrant(refreshGrants, user, SESSION_LIFETIME_MS);
     return {
-      accessToken: addGrant(accessGrants, user, environment.accessTokenLifetimeMs),
-      refreshToken: addGrant(refreshGrants, user, SESSION_LIFETIME_MS),
+      accessToken: addGrant(accessGrants, user, environment.accessTokenLifetimeMs, refreshToken),
+      refreshToken,
     };
   }
 
@@ -92,6 +100,13 @@ export function createAccountStore(environment: ServerEnvironment) {
       refreshGrants.delete(refreshToken);
       return issueTokens(user);
     },
+
+    /** The access token stays valid until it expires. */
+    endSession(accessToken: string): void {
+      refreshGrants.delete(getValidGrant(accessGrants, accessToken).refreshToken ?? '');
+    },
+
+    countSessions: () => refreshGrants.size,
 
     addApiToken(user: User, permissions: TokenPermissions, token = `tk_${++tokenCount}`): string {
       accessGrants.set(token, {user, expiresAt: Infinity, permissions});

@@ -50,6 +50,7 @@ export function createWebUser({accounts, projects, tasks}: ServerState, user: Us
       projects.deleteProject(projectId);
     },
 
+    countSessions: () => accounts.countSessions(),
     revokeSessions: () => accounts.revokeSessions(),
   };
 }

@@ -6,5 +6,6 @@ export type * from './taskServerClient';
 export * from './taskServerError';
 export {createVikunjaClient} from './vikunja/createVikunjaClient';
 export {discoverServer} from './vikunja/discoverServer';
+export {endSession} from './vikunja/endSession';
 export type {ServerCredentials} from './vikunja/session';
 export {signInToServer, type ServerAccount, type ServerLogin} from './vikunja/signIn';

@@ -108,6 +108,56 @@ describe('disconnect', () => {
   });
 });
 
+describe('signOut', () => {
+  async function signOut(connection) {
+    await connection.signOut();
+    // The fake server answers without timers, so the logout has ended by the next macrotask.
+    await new Promise(resolve => setImmediate(resolve));
+  }
+
+  it.each([
+    ['a valid', 0],
+    ['an expired', 11 * MINUTE_MS],
+  ])('ends the session on the server with %s access token', async (_, elapsedMs) => {
+    const {server, connection, advanceTime} = await setUpConnection();
+    advanceTime(elapsedMs);
+
+    await signOut(connection);
+
+    expect(server.web.countSessions()).toBe(0);
+  });
+
+  it('clears the config and the credentials while the server does not answer', async () => {
+    const {server, connection, credentialStore} = await setUpConnection();
+    server.setRequestInterceptor(() => new Promise(() => {}));
+
+    await signOut(connection);
+
+    expect(await connection.getConfig()).toBeNull();
+    expect(await credentialStore.readSecret()).toBeNull();
+  });
+
+  it('stores nothing from the refresh that precedes the logout', async () => {
+    const {connection, credentialStore, advanceTime} = await setUpConnection();
+    advanceTime(11 * MINUTE_MS);
+
+    await signOut(connection);
+
+    expect(await credentialStore.readSecret()).toBeNull();
+  });
+
+  it.each([
+    ['an API token', {login: {authKind: 'token', token: TEST_API_TOKEN}}],
+    ['a server before 2.0', {version: 'v1.1.0'}],
+  ])('sends nothing for %s', async (_, options) => {
+    const {server, connection} = await setUpConnection(options);
+
+    await signOut(connection);
+
+    expect(server.requests).toEqual([]);
+  });
+});
+
 describe('session', () => {
   it('outlives the 10-minute token across restarts', async () => {
     const {loadConnection, advanceTime} = await setUpConnection();

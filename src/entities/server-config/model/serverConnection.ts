@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 import {
   createVikunjaClient,
   discoverServer,
+  endSession,
   signInToServer,
   TaskServerError,
   type HttpTransport,
@@ -9,6 +10,7 @@ import {
   type ServerLogin,
   type TaskServerClient,
 } from '../../../shared/api';
+import {logError} from '../../../shared/lib';
 import type {Clock} from '../../../shared/platform';
 import {createConnectionStorage, type ConnectionStores} from './connectionStorage';
 import type {ServerConfig} from './serverConfig';
@@ -33,6 +35,8 @@ export interface ServerConnection {
   connect(account: ServerAccount, defaultProjectId: number): Promise<void>;
   /** Clears the config and the credentials. Sends no request. */
   disconnect(): Promise<void>;
+  /** Disconnects, and then asks the server to end the session, without waiting for its answer. */
+  signOut(): Promise<void>;
   /** Calls `listener` after each change of the config. Returns a function that unsubscribes. */
   subscribe(listener: (config: ServerConfig | null) => void): () => void;
 }
@@ -60,6 +64,12 @@ export function createServerConnection({
   async function applyConfigChanges(changes: ServerConfigChanges): Promise<void> {
     const config = await storage.readConfig();
     if (config) await saveConfig({...config, ...changes});
+  }
+
+  async function clearConnection(): Promise<void> {
+    currentClient = null;
+    await storage.deleteCredentials();
+    await saveConfig(null);
   }
 
   async function loadClient(): Promise<TaskServerClient | null> {
@@ -120,11 +130,19 @@ export function createServerConnection({
         });
       }),
 
-    disconnect: () =>
+    disconnect: () => mutex.runExclusive(clearConnection),
+
+    signOut: () =>
       mutex.runExclusive(async () => {
-        currentClient = null;
-        await storage.deleteCredentials();
-        await saveConfig(null);
+        const config = await storage.readConfig();
+        if (!config) return;
+        const {baseUrl} = config;
+        // An unreadable keystore must not prevent the disconnect.
+        const credentials = await storage.readCredentials(baseUrl).catch(() => null);
+        await clearConnection();
+        endSession({transport, clock, baseUrl, credentials}).catch(error =>
+          logError('endSession', error),
+        );
       }),
 
     subscribe(listener) {

@@ -15,7 +15,7 @@ export function DisconnectRow() {
 
   function disconnectServer() {
     setIsConfirming(false);
-    engine.runWhilePaused(() => engine.connection.disconnect()).catch(showFailure);
+    engine.runWhilePaused(() => engine.connection.signOut()).catch(showFailure);
   }
 
   return (
