@@ -135,6 +135,7 @@ function DayCountField({label, value, onChange}: DayCountFieldProps) {
 
 const styles = StyleSheet.create({
   weekdays: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2, marginTop: spacing.xs},
-  weekday: {width: `${100 / 7}%`},
+  // Rounded down: in Yoga's 32-bit floats, seven exact sevenths can exceed the row and wrap.
+  weekday: {width: '14.28%'},
   preview: {marginTop: spacing.sm},
 });
