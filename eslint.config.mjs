@@ -115,6 +115,10 @@ export default typescript.config(
           selector: 'BinaryExpression > Literal[value="web"]',
           message: 'src/ has no browser-specific code. Pass a stand-in from dev/.',
         },
+        {
+          selector: 'JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name="aria-live"]',
+          message: 'On a phone, Text ignores aria-live. Use accessibilityLiveRegion.',
+        },
       ],
       'no-restricted-imports': [
         'error',

@@ -16,7 +16,7 @@ export function IosDatePicker({mode, value, onConfirm, onDismiss}: DatePickerPro
 
   return (
     <OverlayModal animationType="fade" onRequestClose={onDismiss}>
-      <View onAccessibilityEscape={onDismiss} style={styles.scrim}>
+      <View style={styles.scrim}>
         <Pressable accessible={false} onPress={onDismiss} style={styles.fill} />
         <View style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
           <SectionHeading title={strings.system.pickerTitle[mode]} />

@@ -36,7 +36,7 @@ export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
     ? describeUnsupportedRepeat(unsupportedRepeat)
     : describePassedAlert(timing, defaultAlertTime, displayTime);
   return (
-    <View aria-live="polite" style={styles.chips}>
+    <View collapsable={false} aria-live="polite" style={styles.chips}>
       {hasDuePhrase && (
         <DismissibleChip icon="calendarSmall" label={dueLabel} onDismiss={() => onDismiss('due')} />
       )}

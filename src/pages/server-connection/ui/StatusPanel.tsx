@@ -28,7 +28,12 @@ export function StatusPanel() {
     <HardShadowBox isDanger={isDanger} style={styles.panel} contentStyle={styles.content}>
       <View style={styles.heading}>
         <AppIcon name={STATE_ICONS[state]} size={28} color={color} />
-        <AppText aria-live="polite" variant="heading" color={color} style={styles.label}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="heading"
+          color={color}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

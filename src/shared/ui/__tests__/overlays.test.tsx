@@ -30,6 +30,14 @@ describe('ConfirmDialog', () => {
     expect(onCancel).toHaveBeenCalledTimes(1);
   });
 
+  it("cancels on VoiceOver's escape gesture", () => {
+    const onCancel = renderDialog({});
+
+    fireEvent(screen.getByText('Discard changes?'), 'accessibilityEscape');
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
+
   it('ignores Android Back while it is busy', () => {
     const onCancel = renderDialog({isBusy: true});
 

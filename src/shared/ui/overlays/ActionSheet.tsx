@@ -73,7 +73,7 @@ function VisibleActionSheet({title, detail, message, actions, onClose}: ActionSh
       onRequestClose={closeSheet}
       onDismiss={finishClosing}
     >
-      <GestureHandlerRootView onAccessibilityEscape={closeSheet} style={styles.root}>
+      <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}

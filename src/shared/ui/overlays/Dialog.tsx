@@ -36,7 +36,7 @@ function DialogContent({title, message, actions, onClose, children}: DialogProps
   useEffect(() => opacity.set(withTiming(1, {duration: durationsMs.fast})), [opacity]);
   const padding = {paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg};
   return (
-    <Animated.View onAccessibilityEscape={onClose} style={[styles.scrim, fadeStyle]}>
+    <Animated.View style={[styles.scrim, fadeStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,7 +1,12 @@
-import {Modal, type ModalProps} from 'react-native';
+import {Modal, StyleSheet, View, type ModalProps} from 'react-native';
+
+interface OverlayModalProps extends ModalProps {
+  /** Called for Android's Back and for VoiceOver's escape gesture. */
+  onRequestClose: () => void;
+}
 
 /** A transparent edge-to-edge window. Unlike a portal, it also covers an iOS modal screen. */
-export function OverlayModal(props: ModalProps) {
+export function OverlayModal({children, ...props}: OverlayModalProps) {
   return (
     <Modal
       transparent
@@ -10,6 +15,13 @@ export function OverlayModal(props: ModalProps) {
       animationType="none"
       supportedOrientations={['portrait', 'landscape']}
       {...props}
-    />
+    >
+      {/* Fabric would flatten a collapsable view, and drop its accessibility handler. */}
+      <View collapsable={false} onAccessibilityEscape={props.onRequestClose} style={styles.content}>
+        {children}
+      </View>
+    </Modal>
   );
 }
+
+const styles = StyleSheet.create({content: {flex: 1}});

@@ -33,7 +33,7 @@ export function AttachmentViewer({files, onOpenFile, onClose, ...props}: Attachm
 
   return (
     <OverlayModal aria-label={file.fileName} onRequestClose={onClose}>
-      <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.viewer, padding]}>
+      <GestureHandlerRootView style={[styles.viewer, padding]}>
         <View style={styles.header}>
           <AppIconButton icon="close" label={strings.common.close} onPress={onClose} />
           {files.length > 1 && (
@@ -43,7 +43,7 @@ export function AttachmentViewer({files, onOpenFile, onClose, ...props}: Attachm
                 label={strings.attachments.viewer.previous}
                 onPress={() => openFileAt(-1)}
               />
-              <AppText variant="secondary" color="textSecondary" aria-live="polite">
+              <AppText variant="secondary" color="textSecondary" accessibilityLiveRegion="polite">
                 {strings.attachments.count(index + 1, files.length)}
               </AppText>
               <AppIconButton

@@ -71,7 +71,8 @@ function SeekBar({file, playback}: PlaybackControlsProps) {
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` sets no trait, so VoiceOver cannot adjust the value.
+        accessibilityRole="adjustable"
         aria-label={strings.attachments.player.position(file.fileName)}
         aria-disabled={!canSeek}
         aria-valuemin={0}

@@ -32,7 +32,7 @@ export function TransferProgressScreen({
     >
       <View style={styles.content}>
         <AppText variant="figure">{`${Math.floor(progress.fraction * 100)}%`}</AppText>
-        <AppText variant="heading" aria-live="polite">
+        <AppText variant="heading" accessibilityLiveRegion="polite">
           {stageLabel}
         </AppText>
         <BlockProgressBar label={stageLabel} progress={progress.fraction} />

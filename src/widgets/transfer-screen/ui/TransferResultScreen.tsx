@@ -22,7 +22,7 @@ export function TransferResultScreen({header, action, ...content}: TransferResul
   useEffect(() => triggerHaptic('success'), [triggerHaptic]);
   return (
     <ScreenContainer header={header} footer={<AppButton {...action} />}>
-      <View role="status" aria-live="polite" style={styles.container}>
+      <View collapsable={false} role="status" aria-live="polite" style={styles.container}>
         <EmptyState {...content} />
       </View>
     </ScreenContainer>
