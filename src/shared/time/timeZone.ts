@@ -16,7 +16,7 @@ export function isSupportedTimeZone(timeZone: string): boolean {
   return IANAZone.create(timeZone).isValid;
 }
 
-/** Hermes on iOS rejects some valid names, such as Asia/Kolkata. The system zone replaces them. */
+/** An older system rejects a name that its zone database lacks. The system zone replaces it. */
 function resolveZone(timeZone: string): Zone {
   return isSupportedTimeZone(timeZone) ? IANAZone.create(timeZone) : SystemZone.instance;
 }
