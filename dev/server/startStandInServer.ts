@@ -62,6 +62,9 @@ export async function startStandInServer({
   }
 
   const httpServer = createServer((message, response) => void respond(message, response));
+  // Tests share this process. After a stall past the default 5 s, the server would close an idle
+  // connection just as the client reuses it.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer.listen(port, HOST), 'listening');
 
   return {
