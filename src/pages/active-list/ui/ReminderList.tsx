@@ -12,6 +12,7 @@ import type {ActiveReminder} from '../api/activeListQueries';
 import type {ActiveListItem} from '../model/useActiveList';
 import {ReminderRow, type RowActions} from './ReminderRow';
 import {RescheduleMenu} from './RescheduleMenu';
+import {IsRemovingRowContext, SlidingCell} from './SlidingCell';
 import {useRemovalTransition} from './useRemovalTransition';
 
 interface ReminderListProps {
@@ -39,7 +40,7 @@ export const ReminderList = memo(function ReminderListView({
   const listRef = useRef<FlashListRef<ActiveListItem>>(null);
   const {markDone} = useCompletionActions();
   const deleteWithUndo = useDeleteAction();
-  const {visibleItems, removeAfterHold} = useRemovalTransition(items, listRef);
+  const {visibleItems, isRemovingRow, removeAfterHold} = useRemovalTransition(items, listRef);
   const [menuReminder, setMenuReminder] = useState<ActiveReminder | null>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [terms]);
@@ -76,13 +77,14 @@ export const ReminderList = memo(function ReminderListView({
   );
 
   return (
-    <>
+    <IsRemovingRowContext value={isRemovingRow}>
       <FlashList
         ref={listRef}
         data={visibleItems}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderItem}
+        CellRendererComponent={SlidingCell}
         ListHeaderComponent={Header}
         refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
         onEndReached={onEndReached}
@@ -94,7 +96,7 @@ export const ReminderList = memo(function ReminderListView({
         contentContainerStyle={styles.content}
       />
       <RescheduleMenu reminder={menuReminder} onClose={() => setMenuReminder(null)} />
-    </>
+    </IsRemovingRowContext>
   );
 });
 

@@ -1,7 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef, useState, type RefObject} from 'react';
-import {LayoutAnimation} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 import {durationsMs} from '../../../shared/theme';
 
 /**
@@ -12,13 +10,19 @@ export function useRemovalTransition<Item>(
   items: Item[],
   listRef: RefObject<FlashListRef<Item> | null>,
 ) {
-  const isMotionReduced = useReducedMotion();
   const [heldItems, setHeldItems] = useState<Item[] | null>(null);
+  const [isClosingGap, setIsClosingGap] = useState(false);
   const latestItems = useRef(items);
   const pendingRemovalCount = useRef(0);
   useEffect(() => {
     latestItems.current = items;
   }, [items]);
+
+  useEffect(() => {
+    if (!isClosingGap) return;
+    const timerId = setTimeout(() => setIsClosingGap(false), durationsMs.normal);
+    return () => clearTimeout(timerId);
+  }, [isClosingGap]);
 
   const removeAfterHold = useCallback(
     async (change: Promise<void>) => {
@@ -28,16 +32,13 @@ export function useRemovalTransition<Item>(
       await Promise.all([change, hold]);
       pendingRemovalCount.current -= 1;
       if (pendingRemovalCount.current > 0) return;
-      if (!isMotionReduced) {
-        listRef.current?.prepareForLayoutAnimationRender();
-        LayoutAnimation.configureNext(
-          LayoutAnimation.create(durationsMs.normal, 'easeInEaseOut', 'opacity'),
-        );
-      }
+      listRef.current?.prepareForLayoutAnimationRender();
+      setIsClosingGap(true);
       setHeldItems(null);
     },
-    [isMotionReduced, listRef],
+    [listRef],
   );
 
-  return {visibleItems: heldItems ?? items, removeAfterHold};
+  const isRemovingRow = heldItems !== null || isClosingGap;
+  return {visibleItems: heldItems ?? items, isRemovingRow, removeAfterHold};
 }
