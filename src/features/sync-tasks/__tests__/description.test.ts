@@ -76,6 +76,39 @@ describe('convertNotesToHtml', () => {
       '<h2>Plan</h2><p>new</p><img src="a.png">',
     );
   });
+
+  it.each([
+    ['two images in a row', '<img src="a.png"><img src="b.png">'],
+    ['a paragraph that ends with a space', '<p><strong>Bold</strong> </p>'],
+    ['a paragraph that starts with a space', '<p> <em>Indented</em></p>'],
+    ['a paragraph that ends with a break', '<p><em>Line</em><br></p>'],
+    ['a checklist that ends with a space', '<ul><li data-checked="true"><p>Milk </p></li></ul>'],
+    ['a checklist that ends with an empty item', '<ul><li data-checked="false"><p></p></li></ul>'],
+  ])('keeps %s when another line is edited', (_, block) => {
+    const html = `<p>old</p>${block}<p>end</p>`;
+    const editedNotes = convertHtmlToNotes(html).replace('old', 'new');
+
+    expect(convertNotesToHtml(editedNotes, html)).toBe(`<p>new</p>${block}<p>end</p>`);
+  });
+
+  it.each([
+    ['a space', '<ul><li data-checked="true"><p>Milk </p></li></ul>'],
+    ['an empty item', '<ul><li data-checked="false"><p></p></li></ul>'],
+  ])('keeps a final checklist that ends with %s when a line is appended', (_, html) => {
+    expect(convertNotesToHtml(`${convertHtmlToNotes(html)}\nnew`, html)).toBe(`${html}<p>new</p>`);
+  });
+
+  it('keeps the other markup when a description has an empty heading', () => {
+    const html = '<h2></h2><p><em>a</em></p>';
+
+    expect(convertNotesToHtml('a\n\nb', html)).toBe('<p><em>a</em></p><p></p><p>b</p>');
+  });
+
+  it('keeps the second image when the first is removed', () => {
+    const html = '<img src="a.png"><p>After</p><img src="b.png">';
+
+    expect(convertNotesToHtml('After\n[Image]', html)).toBe('<p>After</p><img src="b.png">');
+  });
 });
 
 describe('the repeat link', () => {

@@ -13,11 +13,14 @@ function createLineBuffer() {
   const lines: string[] = [];
   let line = '';
   let prefix = '';
+  let hasMarkup = false;
 
+  /** Only a plain paragraph, which is how the app writes a line, keeps its trailing spaces. */
   function endLine() {
-    lines.push(prefix + line);
+    lines.push(hasMarkup ? (prefix + line).trimEnd() : prefix + line);
     line = '';
     prefix = '';
+    hasMarkup = false;
   }
 
   return {
@@ -25,6 +28,7 @@ function createLineBuffer() {
     endLine,
     getLine: () => line,
     append: (text: string) => (line += text),
+    setHasMarkup: (value: boolean) => (hasMarkup = value),
     setPrefix: (text: string) => (prefix = text),
     /** Drops the white space between two blocks. */
     endLineIfWritten() {
@@ -44,7 +48,7 @@ function getListMarker(itemCount: number | null, checked: string | undefined): s
  * Returns a description as plain text: one line for each paragraph, list item and table row, with
  * link addresses in brackets. The parser streams, so deep nesting cannot overflow the stack.
  */
-export function convertHtmlToNotes(html: string): string {
+export function convertHtmlToLines(html: string): string[] {
   const buffer = createLineBuffer();
   const openBlocks: {tagName: string; firstLineIndex: number}[] = [];
   const listItemCounts: (number | null)[] = [];
@@ -60,10 +64,12 @@ export function convertHtmlToNotes(html: string): string {
 
   const parser = new Parser({
     onopentag(tagName, attributes) {
-      if (isBlockTag(tagName)) {
+      // The web editor puts an image between paragraphs.
+      if (isBlockTag(tagName) || (tagName === 'img' && openBlocks.length === 0)) {
         buffer.endLineIfWritten();
         openBlocks.push({tagName, firstLineIndex: buffer.lines.length});
       }
+      buffer.setHasMarkup(tagName !== 'p' || openBlocks.length > 1);
       if (HIDDEN_TAG.test(tagName)) isHidden = true;
       if (tagName === 'ul' || tagName === 'ol') listItemCounts.push(tagName === 'ol' ? 0 : null);
       if (tagName === 'li') startListItem(attributes['data-checked']);
@@ -91,7 +97,7 @@ export function convertHtmlToNotes(html: string): string {
       if (tagName === 'a' && link.href !== '' && link.href.replace(/^mailto:/, '') !== link.text) {
         buffer.append(` (${link.href})`);
       }
-      if (!isBlockTag(tagName)) return;
+      if (openBlocks.at(-1)?.tagName !== tagName) return;
       const hasNoLine = openBlocks.pop()?.firstLineIndex === buffer.lines.length;
       if (tagName === 'p' && hasNoLine) buffer.endLine();
       else buffer.endLineIfWritten();
@@ -99,5 +105,9 @@ export function convertHtmlToNotes(html: string): string {
   });
   parser.end(html);
   buffer.endLineIfWritten();
-  return normalizeNotes(buffer.lines.join('\n'));
+  return buffer.lines.flatMap(line => line.split('\n'));
+}
+
+export function convertHtmlToNotes(html: string): string {
+  return normalizeNotes(convertHtmlToLines(html).join('\n'));
 }

@@ -1,5 +1,5 @@
 import {Parser} from 'htmlparser2';
-import {convertHtmlToNotes, isBlockTag} from './htmlToNotes';
+import {convertHtmlToLines, convertHtmlToNotes, isBlockTag} from './htmlToNotes';
 
 export function escapeHtml(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
@@ -30,17 +30,18 @@ function splitIntoBlocks(html: string): string[] {
 }
 
 function buildHtmlFromBlocks(lines: readonly string[], originalHtml: string): string {
-  const unusedBlocks = splitIntoBlocks(originalHtml).map(html => ({
-    html,
-    lines: convertHtmlToNotes(html).split('\n'),
-  }));
+  const unusedBlocks = splitIntoBlocks(originalHtml)
+    .map(html => ({html, lines: convertHtmlToLines(html)}))
+    .filter(block => block.lines.some(line => line !== ''));
   let html = '';
   let lineIndex = 0;
   while (lineIndex < lines.length) {
     const blockIndex = unusedBlocks.findIndex(block =>
-      block.lines.every((line, offset) => line === lines[lineIndex + offset]),
+      block.lines.every((line, offset) => line === (lines[lineIndex + offset] ?? '')),
     );
     const [block] = blockIndex < 0 ? [] : unusedBlocks.splice(blockIndex, 1);
+    // All images read alike, so the next search starts after this block.
+    if (block) unusedBlocks.push(...unusedBlocks.splice(0, blockIndex));
     html += block?.html ?? buildParagraph(lines[lineIndex] ?? '');
     lineIndex += block?.lines.length ?? 1;
   }
