@@ -14,6 +14,8 @@ export interface Project {
   owner: User;
   /** The permission of each user that the project is shared with. */
   shares: Map<User, number>;
+  /** The users who have lost access. Their task lists keep the project's favorites. */
+  formerReaders: Set<User>;
 }
 
 export type ProjectStore = ReturnType<typeof createProjectStore>;
@@ -61,6 +63,7 @@ export function createProjectStore() {
         parentId,
         owner,
         shares: new Map(),
+        formerReaders: new Set<User>(),
       };
       projects.set(project.id, project);
       return project;

@@ -29,14 +29,17 @@ function parseCondition(environment: ServerEnvironment, condition: string) {
 
 function listTasks(context: RouteContext): RouteResult {
   const {environment, projects, tasks, request} = context;
-  const readableProjects = projects.listReadableProjects(context.authenticate('tasks.read_all'));
+  const user = context.authenticate('tasks.read_all');
+  const readableProjects = projects.listReadableProjects(user);
   const projectsById = new Map(readableProjects.map(project => [project.id, project]));
   const predicates = (request.query.filter?.split(' && ') ?? []).map(condition =>
     parseCondition(environment, condition),
   );
   const matchingTasks = tasks.listTasks().filter(task => {
     const project = projectsById.get(task.project_id);
-    const isInScope = project !== undefined && (!project.isArchived || task.is_favorite);
+    const isInScope = project
+      ? !project.isArchived || task.is_favorite
+      : task.is_favorite && projects.getProject(task.project_id).formerReaders.has(user);
     return isInScope && predicates.every(predicate => predicate(task));
   });
   if (request.query.order_by === 'desc') matchingTasks.reverse();

@@ -22,6 +22,7 @@ export function createWebUser({accounts, projects, tasks}: ServerState, user: Us
 
     project.owner = otherOwner;
     project.shares.clear();
+    if (changes.permission === 'none') project.formerReaders.add(user);
     if (changes.permission === 'read') project.shares.set(user, READ_PERMISSION);
     if (changes.permission === 'write') project.shares.set(user, WRITE_PERMISSION);
   }

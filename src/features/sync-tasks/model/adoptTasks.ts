@@ -9,8 +9,8 @@ import type {SyncContext} from './syncContext';
 import {getSyncedValues, isSameValue, type SyncedValues} from './syncedValues';
 import {buildTaskSnapshot} from './taskSnapshot';
 
-/** Covers the error of a clock offset that was measured on another phone, or long before. */
-const RESTORED_CLOCK_TOLERANCE_MS = 60_000;
+/** Covers a proxy whose `Date` is ahead of the server, and a clock offset that was measured later. */
+const CLOCK_TOLERANCE_MS = 60_000;
 
 /** An unlinked reminder that may already have a task. */
 interface Candidate {
@@ -52,7 +52,7 @@ async function listRestoredCreates(
   for (const reminder of reminders) {
     const operation = await findSyncOperation(transaction, reminder.id);
     if (!operation?.changes.isRestored) continue;
-    const sentAt = reminder.createdAt + clockOffsetMs - RESTORED_CLOCK_TOLERANCE_MS;
+    const sentAt = reminder.createdAt + clockOffsetMs;
     const values = getSyncedValues(reminder);
     candidates.push({reminderId: reminder.id, values, sentAt, highestTaskId: 0, isExact: false});
   }
@@ -63,7 +63,9 @@ async function listRestoredCreates(
 function findCandidate(candidates: Candidate[], task: RemoteTask, timeZone: string) {
   const matches = candidates.filter(
     ({values, sentAt, highestTaskId}) =>
-      values.title === task.title && task.createdAt >= sentAt && task.id > highestTaskId,
+      values.title === task.title &&
+      task.createdAt >= sentAt - CLOCK_TOLERANCE_MS &&
+      task.id > highestTaskId,
   );
   if (matches.length === 0) return undefined;
   const remote = decodeTask(buildTaskSnapshot(task, null, timeZone), timeZone);

@@ -108,8 +108,6 @@ export async function applyRemoteTasks(
   commit = context.commit,
 ): Promise<void> {
   if (tasks.length === 0) return;
-  if (tasks.some(({projectId}) => !context.projects.has(projectId))) await refreshProjects(context);
-
   await commit(async transaction => {
     const unseenTasks = new Map(tasks.map(task => [task.id, task]));
     const reusedIds: string[] = [];
@@ -120,6 +118,7 @@ export async function applyRemoteTasks(
         continue;
       }
       unseenTasks.delete(task.id);
+      context.memory.hasSeenRollback ||= task.updatedAt < (queued.reminder.remoteUpdatedAt ?? 0);
       if (isUpToDate(context, queued, task)) continue;
       await mergeIntoReminder(context, transaction, queued, task);
     }
@@ -127,4 +126,15 @@ export async function applyRemoteTasks(
     const newTasks = await adoptTasks(context, transaction, [...unseenTasks.values()]);
     await insertTasks(context, transaction, newTasks);
   });
+}
+
+/** Applies a page of a list. It skips the favorites that stay listed after access has ended. */
+export async function applyListedTasks(
+  context: SyncContext,
+  tasks: RemoteTask[],
+  commit = context.commit,
+): Promise<void> {
+  const hasKnownProject = ({projectId}: RemoteTask) => context.projects.has(projectId);
+  if (!tasks.every(hasKnownProject)) await refreshProjects(context);
+  await applyRemoteTasks(context, tasks.filter(hasKnownProject), commit);
 }

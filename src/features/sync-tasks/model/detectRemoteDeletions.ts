@@ -13,6 +13,7 @@ import {
 import {applyRemoteTasks} from './applyRemoteTasks';
 import {MAX_PARALLEL_REQUESTS} from './listTaskPages';
 import type {SyncContext} from './syncContext';
+import type {PullState} from './syncMemory';
 
 const MIN_MASS_DELETION_COUNT = 3;
 
@@ -25,9 +26,12 @@ function isKnownToBeUnlisted({projects}: SyncContext, {isAccessible, projectId}:
   return !isAccessible && (projectId === null || projects.get(projectId)?.isArchived === true);
 }
 
-/** Reads each task, applies those that exist, and returns the ids of the deleted ones' reminders. */
-async function confirmDeletions(context: SyncContext, links: ReminderLink[]): Promise<Set<string>> {
-  const deletedIds = new Set<string>();
+/** Reads each task, applies those that exist, and adds the others' reminders to `deletedIds`. */
+async function confirmDeletions(
+  context: SyncContext,
+  links: ReminderLink[],
+  deletedIds: Set<string>,
+) {
   for (const batch of splitIntoChunks(links, MAX_PARALLEL_REQUESTS)) {
     const lookups = await Promise.all(
       batch.map(async ({id, remoteId}) => ({
@@ -42,16 +46,19 @@ async function confirmDeletions(context: SyncContext, links: ReminderLink[]): Pr
     await context.commit(transaction => markAccessLost(transaction, getIds('forbidden')));
     getIds('deleted').forEach(id => deletedIds.add(id));
   }
-  return deletedIds;
 }
 
 /** Returns the reminders that the user must decide about before they are deleted. */
-async function listProtectedIds(transaction: SqlExecutor, deletedIds: Set<string>) {
-  const linkedIds = (await listLinks(transaction))
-    .filter(link => !link.isDeleted)
-    .map(({id}) => id);
+async function listProtectedIds(
+  {memory}: SyncContext,
+  transaction: SqlExecutor,
+  links: ReminderLink[],
+  deletedIds: Set<string>,
+) {
+  const linkedIds = links.filter(link => !link.isDeleted).map(({id}) => id);
   const ids = linkedIds.filter(id => deletedIds.has(id));
-  if (isMassDeletion(ids.length, linkedIds.length)) return ids;
+  if (ids.length === 0 || memory.hasSeenRollback || isMassDeletion(ids.length, linkedIds.length))
+    return ids;
 
   const restoredIds = (await selectSyncOperations(transaction, ''))
     .filter(({changes}) => changes.isRestored)
@@ -60,22 +67,30 @@ async function listProtectedIds(transaction: SqlExecutor, deletedIds: Set<string
   return ids.filter(id => undecidedIds.has(id));
 }
 
-/** Checks each linked reminder whose task is not in `listedIds`, which is a complete listing. */
+/** Checks each linked reminder whose task is not in the complete listing of `pull`. */
 export async function detectRemoteDeletions(
   context: SyncContext,
-  listedIds: ReadonlySet<number>,
+  {listedProjectIds, deletedIds}: PullState,
 ): Promise<void> {
   const {database, platform} = context.services;
-  const unlistedLinks = (await listLinks(database)).filter(
-    link => !listedIds.has(link.remoteId) && !isKnownToBeUnlisted(context, link),
+  const isListed = ({remoteId}: ReminderLink) =>
+    context.projects.has(listedProjectIds.get(remoteId) ?? 0);
+  const unconfirmedLinks = (await listLinks(database)).filter(
+    link => !isListed(link) && !isKnownToBeUnlisted(context, link) && !deletedIds.has(link.id),
   );
-  const deletedIds = await confirmDeletions(context, unlistedLinks);
+  await confirmDeletions(context, unconfirmedLinks, deletedIds);
 
   const attachments = await context.commit(async transaction => {
-    const protectedIds = deletedIds.size > 0 ? await listProtectedIds(transaction, deletedIds) : [];
-    await replaceMissingReminders(transaction, protectedIds);
-    protectedIds.forEach(id => deletedIds.delete(id));
-    return purgeReminders(transaction, [...deletedIds]);
+    // The user may have kept some of them meanwhile, which unlinks them.
+    const links = deletedIds.size > 0 ? await listLinks(transaction) : [];
+    const protectedIds = new Set(await listProtectedIds(context, transaction, links, deletedIds));
+    await replaceMissingReminders(transaction, [...protectedIds]);
+    const purgedLinks = links.filter(({id}) => deletedIds.has(id) && !protectedIds.has(id));
+    return purgeReminders(
+      transaction,
+      purgedLinks.map(({id}) => id),
+    );
   });
+  context.memory.hasSeenRollback = false;
   await deleteAttachmentFiles(platform.fileStore, attachments);
 }

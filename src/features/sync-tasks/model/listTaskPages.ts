@@ -1,50 +1,60 @@
-import type {RemoteTask, RemoteTaskQuery} from '../../../shared/api';
+import type {RemoteTask} from '../../../shared/api';
 import type {SyncContext} from './syncContext';
+import type {IdRange} from './syncMemory';
 
 export const MAX_PARALLEL_REQUESTS = 4;
 
+interface TaskListing {
+  /** Shrinks with each handled page. After a failure it holds what is left to list. */
+  remainingRanges: Set<IdRange>;
+  updatedSince?: number;
+}
+
 /**
- * Passes each page of the query to `handlePage`. A range with several pages left is split in two
- * while fewer than four are active, so uneven ids do not leave one range with most of the work.
+ * Passes each page of the listing to `handlePage`. A range with several pages left is split in two
+ * while there are fewer than four, so uneven ids do not leave one range with most of the work.
  * After a failure it rejects once every range has stopped.
  */
 export async function listTaskPages(
   context: SyncContext,
-  query: RemoteTaskQuery & {maxId: number},
+  {remainingRanges, updatedSince}: TaskListing,
   handlePage: (tasks: RemoteTask[]) => Promise<void>,
 ): Promise<void> {
-  const activeRanges = new Set<Promise<unknown>>();
+  const activeListings = new Set<Promise<unknown>>();
   const errors: unknown[] = [];
 
-  function startRange(afterId: number, maxId: number): void {
-    const range: Promise<unknown> = listRange(afterId, maxId)
+  function startRange(range: IdRange): void {
+    remainingRanges.add(range);
+    const listing: Promise<unknown> = listRange(range)
       .catch(error => errors.push(error))
-      .finally(() => activeRanges.delete(range));
-    activeRanges.add(range);
+      .finally(() => activeListings.delete(listing));
+    activeListings.add(listing);
   }
 
-  async function listRange(firstAfterId: number, firstMaxId: number): Promise<void> {
-    let range = {afterId: firstAfterId, maxId: firstMaxId};
+  async function listRange(range: IdRange): Promise<void> {
     while (errors.length === 0) {
       const {afterId, maxId} = range;
       const {tasks, nextAfterId} = await context.request(client =>
-        client.listTasks({...query, afterId, maxId}),
+        client.listTasks({afterId, maxId, updatedSince}),
       );
       if (nextAfterId !== null) {
         const pageSpan = nextAfterId - (tasks[0]?.id ?? afterId) + 1;
         const remainingPageCount = Math.floor((maxId - nextAfterId) / pageSpan);
-        range = {afterId: nextAfterId, maxId};
-        if (remainingPageCount >= 2 && activeRanges.size < MAX_PARALLEL_REQUESTS) {
+        if (remainingPageCount >= 2 && remainingRanges.size < MAX_PARALLEL_REQUESTS) {
           range.maxId = nextAfterId + Math.floor(remainingPageCount / 2) * pageSpan;
-          startRange(range.maxId, maxId);
+          startRange({afterId: range.maxId, maxId});
         }
       }
       await handlePage(tasks);
-      if (nextAfterId === null) return;
+      if (nextAfterId === null) {
+        remainingRanges.delete(range);
+        return;
+      }
+      range.afterId = nextAfterId;
     }
   }
 
-  startRange(query.afterId, query.maxId);
-  while (activeRanges.size > 0) await Promise.all(activeRanges);
+  remainingRanges.forEach(startRange);
+  while (activeListings.size > 0) await Promise.all(activeListings);
   if (errors.length > 0) throw errors[0];
 }

@@ -152,9 +152,11 @@ function isReopenedBy(versions: Versions, values: SyncedValues): boolean {
 }
 
 function listLostTexts(versions: Versions, conflicts: SyncedField[], values: SyncedValues) {
-  const {local, remote} = versions;
+  const {local, remote, baseSnapshot, remoteSnapshot} = versions;
+  // A server that was restored from its backup has lost the later edits.
+  const isRolledBack = remoteSnapshot.task.updatedAt < (baseSnapshot?.task.updatedAt ?? 0);
   return (['title', 'notes'] as const)
-    .filter(field => conflicts.includes(field))
+    .filter(field => conflicts.includes(field) || (isRolledBack && values[field] !== local[field]))
     .map(field => ({field, text: values[field] === local[field] ? remote[field] : local[field]}))
     .filter(({text}) => text !== '');
 }

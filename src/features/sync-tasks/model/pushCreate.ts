@@ -8,7 +8,7 @@ import {TaskServerError} from '../../../shared/api';
 import type {SqlExecutor} from '../../../shared/db';
 import {encodeTask} from '../lib/encodeTask';
 import {linkCreatedTask} from './adoptTasks';
-import {applyRemoteTasks} from './applyRemoteTasks';
+import {applyListedTasks} from './applyRemoteTasks';
 import {listTaskPages} from './listTaskPages';
 import {findQueuedReminder, getReleasedChanges} from './mergeIntoReminder';
 import {requestPullStart} from './pullChangedTasks';
@@ -21,9 +21,8 @@ import {getSyncedValues} from './syncedValues';
 async function recoverCreate(context: SyncContext, {highestTaskId = 0}: SentWrite): Promise<void> {
   const {highestId} = await requestPullStart(context);
   if (highestId <= highestTaskId) return;
-  await listTaskPages(context, {afterId: highestTaskId, maxId: highestId}, tasks =>
-    applyRemoteTasks(context, tasks),
-  );
+  const remainingRanges = new Set([{afterId: highestTaskId, maxId: highestId}]);
+  await listTaskPages(context, {remainingRanges}, tasks => applyListedTasks(context, tasks));
 }
 
 /** Stores the request before it is sent. Returns null when there is nothing to send. */

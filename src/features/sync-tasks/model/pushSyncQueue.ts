@@ -2,7 +2,7 @@ import {updateReminderFields} from '../../../entities/reminder';
 import {findSyncOperation, saveSyncOperation} from '../../../entities/sync-operation';
 import {TaskServerError} from '../../../shared/api';
 import {expireFullPull} from '../api/checkpointRepository';
-import {markAccessLost, unlinkReminders} from '../api/linkRepository';
+import {unlinkReminders} from '../api/linkRepository';
 import {listReadyReminderIds} from '../api/queueQueries';
 import {findQueuedReminder, getReleasedChanges, type QueuedReminder} from './mergeIntoReminder';
 import {pushCreate} from './pushCreate';
@@ -38,7 +38,8 @@ async function pushLinkedStep(context: SyncContext, queued: QueuedReminder, remo
   const lookup = await context.request(client => client.getTask(remoteId));
 
   if (lookup.status === 'forbidden') {
-    await context.commit(transaction => markAccessLost(transaction, [reminder.id]));
+    // Only the pull hides a reminder. While the task is listed, it would undo that in every run.
+    throw new TaskServerError('forbidden');
   } else if (lookup.status === 'deleted') {
     // Only the pull deletes a reminder, because it can tell a mass deletion.
     if (deletedAt === null) throw new TaskServerError('taskNotFound');

@@ -4,7 +4,7 @@ import {TaskServerError} from '../../../shared/api';
 import {expireFullPull, readCheckpoint} from '../api/checkpointRepository';
 import {readProjects} from '../api/projectRepository';
 import {releaseFailedOperations} from '../api/queueQueries';
-import {pullChangedTasks} from './pullChangedTasks';
+import {pullChangedTasks, resumeInterruptedPull} from './pullChangedTasks';
 import {pushSyncQueue} from './pushSyncQueue';
 import {verifyServerIdentity} from './serverIdentity';
 import {createSyncContext, type SyncRunOptions} from './syncContext';
@@ -15,7 +15,10 @@ export interface SyncRequest {
   listsEverything: boolean;
 }
 
-type RunDependencies = Pick<SyncRunOptions, 'services' | 'client' | 'isAborted' | 'reportProgress'>;
+type RunDependencies = Pick<
+  SyncRunOptions,
+  'services' | 'client' | 'memory' | 'isAborted' | 'reportProgress'
+>;
 
 /** Pushes, then pulls. Rejects with the failure that ended the run. */
 export async function runSync(
@@ -38,13 +41,18 @@ export async function runSync(
   if (retriesFailed) {
     await context.commit(transaction => releaseFailedOperations(transaction, defaultProjectId));
   }
-  if (listsEverything) await context.commitSilently(expireFullPull);
+  if (listsEverything) {
+    context.memory.interruptedPull = null;
+    await context.commitSilently(expireFullPull);
+  }
+  // A push in the middle of a pull would falsify its task count.
+  const hasResumedPull = await resumeInterruptedPull(context);
 
   // Nothing is written to a server before its tasks have been compared with the stored links.
-  if (isFirstSync) {
+  if (isFirstSync && !hasResumedPull) {
     await verifyServerIdentity(context);
     await pullChangedTasks(context);
   }
   const operationCount = await pushSyncQueue(context);
-  if (!isFirstSync || operationCount > 0) await pullChangedTasks(context);
+  if (!isFirstSync || hasResumedPull || operationCount > 0) await pullChangedTasks(context);
 }

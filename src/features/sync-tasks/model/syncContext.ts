@@ -1,6 +1,7 @@
 import type {RemoteProject, TaskServerClient, TaskServerResponse} from '../../../shared/api';
 import type {SqlExecutor} from '../../../shared/db';
 import type {AppServices} from '../../../shared/services';
+import type {SyncMemory} from './syncMemory';
 
 export interface SyncProgress {
   step: 'download' | 'upload';
@@ -21,6 +22,7 @@ export interface SyncRunOptions {
   defaultProjectId: number;
   onTimeGraceMinutes: number;
   projects: Map<number, RemoteProject>;
+  memory: SyncMemory;
   isAborted: () => boolean;
   reportProgress(progress: SyncProgress): void;
 }

@@ -13,6 +13,7 @@ import {
   type MassDeletionAnswer,
 } from './syncActions';
 import type {SyncProgress} from './syncContext';
+import {createSyncMemory} from './syncMemory';
 import {createSyncScheduler} from './syncScheduler';
 import {DISCONNECTED_STATUS, type SyncStatus} from './syncStatus';
 
@@ -46,6 +47,7 @@ export function createSyncEngine(services: AppServices, connection: ServerConnec
   const statusTask = createCoalescedTask('Sync status', refreshStatus);
   let nextRequest = PLAIN_REQUEST;
   let activeRun: {isAborted: boolean} | null = null;
+  let memory = createSyncMemory();
   let pauseCount = 0;
   let isBackgroundEnabled: boolean | null = null;
 
@@ -102,7 +104,7 @@ export function createSyncEngine(services: AppServices, connection: ServerConnec
 
     statusStore.setState({phase: 'syncing'});
     const reportProgress = (progress: SyncProgress) => statusStore.setState({progress});
-    await runSync({services, client, isAborted, reportProgress}, config, request);
+    await runSync({services, client, memory, isAborted, reportProgress}, config, request);
     if (isAborted()) return;
     await connection.updateConfig({lastSyncAt: platform.clock.getTimestamp(), status: 'ok'});
     statusStore.setState({phase: 'idle', failureKind: null});
@@ -135,6 +137,7 @@ export function createSyncEngine(services: AppServices, connection: ServerConnec
 
   async function runWhilePaused<Result>(work: () => Promise<Result>): Promise<Result> {
     pauseCount += 1;
+    memory = createSyncMemory();
     if (activeRun) activeRun.isAborted = true;
     try {
       // This also waits for a transaction that the aborted run has already begun.
