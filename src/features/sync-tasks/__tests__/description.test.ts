@@ -104,6 +104,22 @@ describe('convertNotesToHtml', () => {
     expect(convertNotesToHtml('a\n\nb', html)).toBe('<p><em>a</em></p><p></p><p>b</p>');
   });
 
+  describe('with a checklist', () => {
+    const buildChecklist = (...texts) =>
+      `<ul data-type="taskList">${texts.map(text => `<li data-checked="false"><p>${text}</p></li>`).join('')}</ul>`;
+    const html = buildChecklist('Milk', 'Eggs', 'Tea');
+
+    it('keeps the other items when one is removed', () => {
+      expect(convertNotesToHtml('[ ] Milk\n[ ] Tea', html)).toBe(buildChecklist('Milk', 'Tea'));
+    });
+
+    it('keeps the other items when one is edited', () => {
+      expect(convertNotesToHtml('[ ] Milk\n[ ] Eggs\n[ ] Green tea', html)).toBe(
+        `${buildChecklist('Milk', 'Eggs')}<p>[ ] Green tea</p>`,
+      );
+    });
+  });
+
   it('keeps the second image when the first is removed', () => {
     const html = '<img src="a.png"><p>After</p><img src="b.png">';
 

@@ -9,31 +9,53 @@ function buildParagraph(line: string): string {
   return `<p>${escapeHtml(line)}</p>`;
 }
 
-/** Returns the source of each top-level block element and image. */
-function splitIntoBlocks(html: string): string[] {
-  const blocks: string[] = [];
-  let depth = 0;
-  let startIndex = 0;
+interface Block {
+  html: string;
+  /** Set for an item of a top-level `ul`. The items of one list share the object. */
+  list: {openTag: string} | null;
+}
+
+/** Returns the source of each top-level block element, image, and item of a top-level `ul`. */
+function splitIntoBlocks(html: string): Block[] {
+  const blocks: Block[] = [];
+  const startIndexes: number[] = [];
+  let list: Block['list'] = null;
   const parser: Parser = new Parser({
-    onopentag() {
-      if (depth === 0) startIndex = parser.startIndex;
-      depth += 1;
+    onopentag(tagName) {
+      if (startIndexes.length === 0 && tagName === 'ul') {
+        list = {openTag: html.slice(parser.startIndex, parser.endIndex + 1)};
+      }
+      startIndexes.push(parser.startIndex);
     },
     onclosetag(tagName) {
-      depth -= 1;
-      if (depth > 0 || !(isBlockTag(tagName) || tagName === 'img')) return;
-      blocks.push(html.slice(startIndex, parser.endIndex + 1));
+      const startIndex = startIndexes.pop();
+      const isBlock = isBlockTag(tagName) || tagName === 'img';
+      if (isBlock && startIndexes.length === (list ? 1 : 0)) {
+        blocks.push({html: html.slice(startIndex, parser.endIndex + 1), list});
+      }
+      if (startIndexes.length === 0) list = null;
     },
   });
   parser.end(html);
   return blocks;
 }
 
+/** Puts each run of items back into its list. */
+function joinBlocks(blocks: readonly Block[]): string {
+  return blocks
+    .map(({html, list}, index) => {
+      const openTag = list && list !== blocks[index - 1]?.list ? list.openTag : '';
+      const closeTag = list && list !== blocks[index + 1]?.list ? '</ul>' : '';
+      return openTag + html + closeTag;
+    })
+    .join('');
+}
+
 function buildHtmlFromBlocks(lines: readonly string[], originalHtml: string): string {
   const unusedBlocks = splitIntoBlocks(originalHtml)
-    .map(html => ({html, lines: convertHtmlToLines(html)}))
+    .map(block => ({...block, lines: convertHtmlToLines(joinBlocks([block]))}))
     .filter(block => block.lines.some(line => line !== ''));
-  let html = '';
+  const blocks: Block[] = [];
   let lineIndex = 0;
   while (lineIndex < lines.length) {
     const blockIndex = unusedBlocks.findIndex(block =>
@@ -42,10 +64,10 @@ function buildHtmlFromBlocks(lines: readonly string[], originalHtml: string): st
     const [block] = blockIndex < 0 ? [] : unusedBlocks.splice(blockIndex, 1);
     // All images read alike, so the next search starts after this block.
     if (block) unusedBlocks.push(...unusedBlocks.splice(0, blockIndex));
-    html += block?.html ?? buildParagraph(lines[lineIndex] ?? '');
+    blocks.push(block ?? {html: buildParagraph(lines[lineIndex] ?? ''), list: null});
     lineIndex += block?.lines.length ?? 1;
   }
-  return html;
+  return joinBlocks(blocks);
 }
 
 /**
