@@ -9,6 +9,15 @@ import type {World} from './world';
 /** The server's times are whole seconds. */
 const TOLERANCE_MS = 1000;
 const FIELDS = ['title', 'notes', 'dueAt'] as const;
+const FOREIGN_FIELDS = [
+  'priority',
+  'percent_done',
+  'hex_color',
+  'is_favorite',
+  'assignees',
+  'reminders',
+  'project_id',
+];
 
 const listTasksOf = (world: World, item: Item) =>
   world.server.web.listTasks().filter(({title}) => parseItemId(title) === item.id);
@@ -164,7 +173,7 @@ function checkAppliedOnce(world: World, item: Item, task) {
 function checkForeignData(item: Item) {
   for (const {actor, before, after} of item.writes) {
     if (actor === 'web' || !before) continue;
-    const names = ['priority', 'assignees', 'reminders', 'project_id'];
+    const names = [...FOREIGN_FIELDS];
     if (item.kind === 'foreignRepeat') names.push('repeat_after', 'repeat_mode');
     for (const name of names) {
       const isSame = JSON.stringify(after[name]) === JSON.stringify(before[name]);
