@@ -206,6 +206,19 @@ describe('delivery', () => {
     expect(listDeliveryTimes(device)).toEqual(['2027-01-11 20:00']);
   });
 
+  it.each([
+    ['its due alert', '2027-01-11 17:00'],
+    ['only its repeated alerts', '2027-01-11 18:01'],
+  ])('alerts once for an occurrence after a force-stop lost %s', async (_, stopTime) => {
+    const device = await createPermittedDevice();
+    await addReminder(device, TODAY_AT_SIX, {alertRepeatMinutes: 5});
+    await advanceTo(device, stopTime);
+    device.platform.notificationScheduler.forceStop();
+    await advanceTo(device, '2027-01-11 20:00');
+    await advanceTo(await restartTestDevice(device), '2027-01-11 21:00');
+    expect(listDeliveryTimes(device).filter(time => time === '2027-01-11 20:00')).toHaveLength(1);
+  });
+
   it('delivers a lost alert when the app starts within a minute of its time', async () => {
     const device = await createPermittedDevice();
     await addReminder(device, TODAY_AT_SIX);

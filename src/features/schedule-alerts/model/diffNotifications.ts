@@ -25,6 +25,23 @@ export interface TriggerDiffInput {
   overwritesAll: boolean;
 }
 
+function getOccurrenceId({target}: ReminderAlert): string {
+  return `${target.reminderId}/${target.occurrenceKey}`;
+}
+
+/**
+ * Late alerts all fire at once. Keeps each due and snoozed alert, and for an occurrence that has
+ * neither, only the newest of its early and repeated alerts.
+ */
+export function removeRedundantAlerts(lateAlerts: readonly ReminderAlert[]): ReminderAlert[] {
+  const isFirstAlert = ({kind}: ReminderAlert) => kind === 'due' || kind === 'snooze';
+  const firstAlerts = lateAlerts.filter(isFirstAlert);
+  const extraAlerts = lateAlerts.filter(alert => !isFirstAlert(alert)).sort(compareAlerts);
+  const extraByOccurrence = new Map(extraAlerts.map(alert => [getOccurrenceId(alert), alert]));
+  firstAlerts.forEach(alert => extraByOccurrence.delete(getOccurrenceId(alert)));
+  return [...firstAlerts, ...extraByOccurrence.values()];
+}
+
 /** No id is both cancelled and written: Android would apply the two in any order. */
 export function diffTriggers(input: TriggerDiffInput): {
   idsToCancel: string[];
@@ -74,9 +91,7 @@ export function listObsoleteIds(
   isForeground: boolean,
 ): string[] {
   const newestAlertByOccurrence = new Map(
-    [...openAlerts]
-      .sort(compareAlerts)
-      .map(alert => [`${alert.target.reminderId}/${alert.target.occurrenceKey}`, alert]),
+    [...openAlerts].sort(compareAlerts).map(alert => [getOccurrenceId(alert), alert]),
   );
   const keptIds = [...newestAlertByOccurrence.values()]
     .sort(compareAlerts)

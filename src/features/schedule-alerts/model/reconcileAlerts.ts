@@ -6,7 +6,12 @@ import {findSourcesById} from '../api/alertSources';
 import {listDeliveredTriggers, readTriggerLog, updateTriggerLog} from '../api/triggerLog';
 import {buildRequest} from '../lib/buildRequest';
 import {createAlertContext, type AlertContext, type PlanEntry, type ReminderAlert} from './alert';
-import {diffTriggers, listObsoleteIds, MIN_TRIGGER_DELAY_MS} from './diffNotifications';
+import {
+  diffTriggers,
+  listObsoleteIds,
+  MIN_TRIGGER_DELAY_MS,
+  removeRedundantAlerts,
+} from './diffNotifications';
 import {listPlanSources} from './listPlanSources';
 import {MAX_TRIGGER_COUNT, planAlerts} from './planAlerts';
 import {findOpenAlert} from './reminderAlerts';
@@ -81,7 +86,10 @@ export async function reconcileAlerts(
     logError('takeSkippedAlerts', error);
     return [];
   });
-  const lateAlerts = [...unplannedAlerts.filter(alert => alert.fireAt <= now), ...skippedAlerts];
+  const lateAlerts = removeRedundantAlerts([
+    ...unplannedAlerts.filter(alert => alert.fireAt <= now),
+    ...skippedAlerts,
+  ]);
   if (plan.length + lateAlerts.length > MAX_TRIGGER_COUNT) {
     plan = planAlerts(sources, context, MAX_TRIGGER_COUNT - lateAlerts.length);
   }
