@@ -228,6 +228,8 @@ const TITLES_WITH_DATE_WORDS = parseTable(`
   Tomorrow 2 apples => 2 apples | 2027-01-12
   Buy sun cream tomorrow => Buy sun cream | 2027-01-12
   Email May friday => Email May | 2027-01-15
+  Test the smoke alarm at 5 => Test the smoke alarm | 2027-01-11 17:00
+  Buy breakfast cereal at 4 => Buy breakfast cereal | 2027-01-11 16:00
   Pay 5 feb 20 quid => Pay 20 quid | 2027-02-05
   Pay 12.50 tomorrow => Pay 12.50 | 2027-01-12
   Send weekly report friday => Send weekly report | 2027-01-15
@@ -255,6 +257,8 @@ const PLAIN_TITLES = `
   Call any day except friday
   Rest after 20 min of work
   Remind Ann to pay
+  Reminder of the day
+  Work 3 days a week from monday
   Call April about August
   Get the Sunday papers
   Black Friday deals

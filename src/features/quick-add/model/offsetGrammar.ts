@@ -59,7 +59,7 @@ export const OFFSET_RULES: readonly GrammarRule[] = [
   },
   {
     pattern:
-      `(?<!(?:every|each|once|twice|times) )(?:in )?(?:a|(${COUNT})) weeks? (?:on|from) ` +
+      `(?<!(?:every|each|once|twice|times|days) )(?:in )?(?:a|(${COUNT})) weeks? (?:on|from) ` +
       `(today|tomorrow|${WEEKDAY})`,
     parse: parseWeeksFromDay,
   },

@@ -7,9 +7,9 @@ import {resolveTiming} from './resolveTiming';
 const MAX_PARSED_LENGTH = 1000;
 /** Words that ask for the reminder, and are no part of its title. */
 const REQUEST_PREFIX =
-  /^(?:please )?(?:remind me|(?:set (?:a )?)?reminder|don['’]?t forget)(?::| to| about| of| that) /i;
-const MORNING_TITLE = /\b(?:wake|get up|alarm|breakfast|morning)\b/i;
-const EVENING_TITLE = /\b(?:dinner|supper|drinks|bedtime|evening)\b/i;
+  /^(?:please )?(?:remind me (?:about|of|that)|(?:remind me|(?:set (?:a )?)?reminder|don['’]?t forget)(?::| to)) /i;
+const MORNING_TITLE = /^(?:wake|get up|(?:set (?:an |the |my )?)?alarm|breakfast|morning)\b/i;
+const EVENING_TITLE = /^(?:dinner|supper|drinks|bedtime|evening)\b/i;
 
 export interface RecognizedPhrase extends TextRange {
   /** The chip that shows it. */
@@ -81,7 +81,7 @@ function removeRequestPrefix(sentence: string): string {
   return needsCapital ? title.charAt(0).toUpperCase() + title.slice(1) : title;
 }
 
-/** A title can tell am from pm: "Wake up at 6", "Dinner at 7". */
+/** A title's first words can tell am from pm: "Wake up at 6", "Dinner at 7". */
 function inferPeriod(title: string, {time, period}: PhraseMeaning): PhraseMeaning['period'] {
   if (period || !time?.isAmbiguous || time.hour < 4) return period;
   if (MORNING_TITLE.test(title)) return 'morning';
