@@ -3,14 +3,13 @@ import {createServerConnection, type ServerConnection} from '../../entities/serv
 import {rollBackSettings} from '../../entities/settings';
 import {deleteOrphanFiles} from '../../features/attach-file';
 import {finishDeletions} from '../../features/delete-reminder';
-import {applyTimeZone} from '../../features/reschedule-reminder';
-import {createAlertReconciler} from '../../features/schedule-alerts';
 import {createSyncEngine, type SyncEngine} from '../../features/sync-tasks';
 import type {HttpTransport} from '../../shared/api';
 import {openDatabase} from '../../shared/db';
-import {createCoalescedTask, logError} from '../../shared/lib';
+import {logError} from '../../shared/lib';
 import type {AppPlatform} from '../../shared/platform';
 import {createAppServices, type AppServices} from '../../shared/services';
+import {createAlertRefill} from './alertRefill';
 import {openNotification, type NavigationRequestStore} from './notificationEvents';
 
 /** The open database with everything that reacts to its changes. It needs no React. */
@@ -45,16 +44,7 @@ export async function startAppSession(
     logError('deleteOrphanFiles', error),
   );
 
-  // Separate tasks: alerts read wall-clock values, so a failed zone update does not stop them.
-  const timeZoneTask = createCoalescedTask('applyTimeZone', () => applyTimeZone(services));
-  const alertReconciler = createAlertReconciler(services);
-  function refillAlerts() {
-    timeZoneTask.request();
-    alertReconciler.request();
-  }
-  services.subscribeToChanges(refillAlerts);
-  refillAlerts();
-
+  const alertRefill = createAlertRefill(services);
   const serverConnection = createServerConnection({...platform, transport});
   const syncEngine = createSyncEngine(services, serverConnection);
 
@@ -62,25 +52,23 @@ export async function startAppSession(
     services,
     serverConnection,
     syncEngine,
-    refillAlerts,
+    refillAlerts: alertRefill.runNow,
     enterForeground() {
-      alertReconciler.setForeground(true);
+      alertRefill.setForeground(true);
       syncEngine.setForeground(true);
-      refillAlerts();
       platform.notificationScheduler
         .takeLaunchNotification()
         .then(notification => openNotification(navigationRequestStore, notification))
         .catch(error => logError('takeLaunchNotification', error));
     },
     enterBackground() {
-      alertReconciler.setForeground(false);
+      alertRefill.setForeground(false);
       syncEngine.setForeground(false);
     },
     async waitForIdle() {
       await orphanCleanup;
       await syncEngine.waitForIdle();
-      await timeZoneTask.waitForIdle();
-      await alertReconciler.waitForIdle();
+      await alertRefill.flush();
     },
   };
 }
