@@ -10,6 +10,8 @@ import {
 import type {ReminderSeed} from './seedReminders';
 
 const HISTORY_DAY_COUNT = 56;
+/** Oldest first, so that the on-time trend rises. */
+const LATE_DAY_COUNTS_BY_WEEK = [5, 5, 4, 4, 2, 3, 1, 0];
 const PLANT_WEEKDAYS = [1, 3, 5];
 
 /** Title, days since it was due, days since it was completed, time of completion, and notes. */
@@ -34,9 +36,15 @@ const COMPLETED_TASKS: [string, number, number, LocalTime, string?][] = [
   ['Change the bed sheets', 52, 51, '09:15'],
 ];
 
-/** Returns the dates of the last `dayCount` days before `today`, oldest first. */
-function listPastDates(today: LocalDate, dayCount: number): LocalDate[] {
-  return Array.from({length: dayCount}, (_, index) => addDays(today, index - dayCount));
+/** Returns the dates of the history before `today`, oldest first. */
+function listPastDates(today: LocalDate): LocalDate[] {
+  return Array.from({length: HISTORY_DAY_COUNT}, (_, index) =>
+    addDays(today, index - HISTORY_DAY_COUNT),
+  );
+}
+
+function isCompletedLate(dayIndex: number): boolean {
+  return dayIndex % 7 < LATE_DAY_COUNTS_BY_WEEK[Math.floor(dayIndex / 7)]!;
 }
 
 function createRepeatingReminders(today: LocalDate, time: LocalTime): ReminderSeed[] {
@@ -48,17 +56,20 @@ function createRepeatingReminders(today: LocalDate, time: LocalTime): ReminderSe
     {
       title: 'Take vitamin D',
       ...buildTiming({kind: 'daily'}, '13:00'),
-      pastCompletions: listPastDates(today, 26)
-        .filter((_, index) => index % 9 !== 4)
-        .map((date, index) => `${date}T${index % 6 === 2 ? '14:20' : `12:${35 + index}`}`),
+      pastCompletions: listPastDates(today).map(
+        (date, index) => `${date}T${isCompletedLate(index) ? 14 : 12}:${35 + (index % 20)}`,
+      ),
     },
     {
       title: 'Water plants',
       notes: 'The fern needs the most. Leave the cactus alone.',
       ...buildTiming({kind: 'weekly', weekdays: PLANT_WEEKDAYS}, '18:00'),
-      pastCompletions: listPastDates(today, HISTORY_DAY_COUNT)
+      pastCompletions: listPastDates(today)
         .filter(date => PLANT_WEEKDAYS.includes(getWeekday(date)))
-        .map((date, index) => `${date}T${index % 4 === 3 ? '21:40' : `17:${30 + index}`}`),
+        .map(
+          (date, index) =>
+            `${date}T${index % 3 === 0 && index < 15 ? '21:40' : `17:${30 + index}`}`,
+        ),
     },
     {title: 'Pay rent', ...buildTiming({kind: 'monthly', dayOfMonth: 31})},
   ];
@@ -66,7 +77,6 @@ function createRepeatingReminders(today: LocalDate, time: LocalTime): ReminderSe
 
 function createOpenReminders(today: LocalDate): ReminderSeed[] {
   return [
-    {title: 'Return the library books', dueDate: addDays(today, -38)},
     {
       title: 'Renew passport',
       notes:

@@ -34,3 +34,8 @@ export function getCompletionPercent({completedCount, stillOverdueCount}: RangeC
   const totalCount = completedCount + stillOverdueCount;
   return totalCount === 0 ? null : scaleShare(completedCount, totalCount, 100);
 }
+
+/** Returns null when nothing was completed. */
+export function getOnTimePercent({completedCount, onTimeCount}: RangeCounts) {
+  return completedCount === 0 ? null : scaleShare(onTimeCount, completedCount, 100);
+}

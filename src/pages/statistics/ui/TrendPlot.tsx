@@ -1,29 +1,38 @@
 import {G, Line, Rect} from 'react-native-svg';
 import {sizes, useAppTheme} from '../../../shared/theme';
+import {getCompletionPercent, getOnTimePercent, type RangeCounts} from '../model/statistics';
 
-export const PLOT_HEIGHT = 128;
+export const PLOT_HEIGHT = 112;
 export const GRID_PERCENTS = [100, 50, 0];
 
 const PLOT_PADDING = 8;
-const POINT_SIZE = 8;
-const SELECTED_POINT_SIZE = 12;
+const POINT_SIZE = 6;
+const SELECTED_POINT_SIZE = 10;
 
 interface TrendPlotProps {
   width: number;
+  weeks: RangeCounts[];
+  selectedIndex: number;
+}
+
+interface TrendLineProps {
   /** Null is a gap in the line. */
   percents: (number | null)[];
+  columnWidth: number;
   selectedIndex: number;
+  /** Draws a dashed line with hollow points. */
+  isSecondary?: boolean;
 }
 
 function getY(percent: number): number {
   return PLOT_PADDING + (1 - percent / 100) * (PLOT_HEIGHT - 2 * PLOT_PADDING);
 }
 
-/** The shapes of the trend chart. Each point is centered in an equal share of `width`. */
-export function TrendPlot({width, percents, selectedIndex}: TrendPlotProps) {
+/** The shapes of the trend chart. Each week is centered in an equal share of `width`. */
+export function TrendPlot({width, weeks, selectedIndex}: TrendPlotProps) {
   const {colors} = useAppTheme();
-  const columnWidth = width / percents.length;
-  const getX = (index: number) => (index + 0.5) * columnWidth;
+  const columnWidth = width / weeks.length;
+  const layout = {columnWidth, selectedIndex};
   return (
     <G>
       <Rect
@@ -43,32 +52,38 @@ export function TrendPlot({width, percents, selectedIndex}: TrendPlotProps) {
           strokeDasharray="2 4"
         />
       ))}
-      {percents.map((percent, index) => {
-        if (percent === null) return null;
-        const nextPercent = percents[index + 1] ?? null;
-        const size = index === selectedIndex ? SELECTED_POINT_SIZE : POINT_SIZE;
-        return (
-          <G key={index}>
-            {nextPercent !== null && (
-              <Line
-                x1={getX(index)}
-                y1={getY(percent)}
-                x2={getX(index + 1)}
-                y2={getY(nextPercent)}
-                stroke={colors.foreground}
-                strokeWidth={sizes.border}
-              />
-            )}
-            <Rect
-              x={getX(index) - size / 2}
-              y={getY(percent) - size / 2}
-              width={size}
-              height={size}
-              fill={colors.foreground}
-            />
-          </G>
-        );
-      })}
+      <TrendLine {...layout} isSecondary percents={weeks.map(getOnTimePercent)} />
+      <TrendLine {...layout} percents={weeks.map(getCompletionPercent)} />
     </G>
   );
+}
+
+function TrendLine({percents, columnWidth, selectedIndex, isSecondary}: TrendLineProps) {
+  const {colors} = useAppTheme();
+  const getX = (index: number) => (index + 0.5) * columnWidth;
+  return percents.map((percent, index) => {
+    if (percent === null) return null;
+    const nextPercent = percents[index + 1] ?? null;
+    const size = index === selectedIndex ? SELECTED_POINT_SIZE : POINT_SIZE;
+    return (
+      <G key={index} stroke={colors.foreground} strokeWidth={sizes.border}>
+        {nextPercent !== null && (
+          <Line
+            x1={getX(index)}
+            y1={getY(percent)}
+            x2={getX(index + 1)}
+            y2={getY(nextPercent)}
+            strokeDasharray={isSecondary ? '3 3' : undefined}
+          />
+        )}
+        <Rect
+          x={getX(index) - size / 2}
+          y={getY(percent) - size / 2}
+          width={size}
+          height={size}
+          fill={isSecondary ? colors.background : colors.foreground}
+        />
+      </G>
+    );
+  });
 }

@@ -1,73 +1,74 @@
 import {useState} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {strings} from '../../../shared/locale';
 import {useDisplayTime} from '../../../shared/services';
-import {spacing} from '../../../shared/theme';
-import {AppText, SectionHeading, useHaptics} from '../../../shared/ui';
-import {getCompletionPercent, type DatedCounts} from '../model/statistics';
+import {createThemedStyles, sizes, spacing} from '../../../shared/theme';
+import {AppText, SectionHeading} from '../../../shared/ui';
+import {getCompletionPercent, getOnTimePercent, type DatedCounts} from '../model/statistics';
 import {ChartCanvas} from './ChartCanvas';
 import {GRID_PERCENTS, PLOT_HEIGHT, TrendPlot} from './TrendPlot';
+import {WeekSlider} from './WeekSlider';
 
 const text = strings.statistics.trend;
 
+function formatCompletionResult(week: DatedCounts): string {
+  const percent = getCompletionPercent(week);
+  const totalCount = week.completedCount + week.stillOverdueCount;
+  return percent === null ? text.noResult : text.result(percent, week.completedCount, totalCount);
+}
+
+function formatOnTimeResult(week: DatedCounts): string {
+  const percent = getOnTimePercent(week);
+  if (percent === null) return text.noCompletions;
+  return text.result(percent, week.onTimeCount, week.completedCount);
+}
+
 export function WeeklyTrendChart({weeks}: {weeks: DatedCounts[]}) {
+  const styles = useStyles();
   const {formatter} = useDisplayTime();
-  const triggerHaptic = useHaptics();
   const currentIndex = weeks.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(currentIndex);
+  const [firstWeek] = weeks;
+  const selectedWeek = weeks[selectedIndex];
+  if (!firstWeek || !selectedWeek) return null;
 
-  const points = weeks.map((week, index) => {
-    const percent = getCompletionPercent(week);
-    const date = formatter.formatDayAndMonth(week.startDate);
-    const totalCount = week.completedCount + week.stillOverdueCount;
-    return {
-      percent,
-      date,
-      name: index === currentIndex ? text.thisWeek : text.weekOf(date),
-      result:
-        percent === null ? text.noResult : text.result(percent, week.completedCount, totalCount),
-    };
-  });
-  const percents = points.map(point => point.percent);
+  const weekName =
+    selectedIndex === currentIndex
+      ? text.thisWeek
+      : text.weekOf(formatter.formatDayAndMonth(selectedWeek.startDate));
+  const completionResult = formatCompletionResult(selectedWeek);
+  const onTimeResult = formatOnTimeResult(selectedWeek);
+  const spokenPercents = weeks.map(getCompletionPercent).map(strings.statistics.spokenPercent);
 
   return (
     <>
-      <SectionHeading title={text.title} style={styles.heading} />
-      <View accessible style={[styles.spread, styles.readout]}>
-        <AppText variant="secondary">{points[selectedIndex]?.name}</AppText>
-        <AppText variant="chip">{points[selectedIndex]?.result}</AppText>
-      </View>
+      <SectionHeading title={text.title} count={weekName} style={styles.heading} />
+      <LegendRow name={text.completed} result={completionResult} />
+      <LegendRow name={text.onTime} result={onTimeResult} isSecondary />
       <View style={styles.chart}>
         <View aria-hidden style={styles.percentAxis}>
           {GRID_PERCENTS.map(percent => (
             <AxisLabel key={percent} label={strings.statistics.percent(percent)} />
           ))}
         </View>
-        <View style={styles.fill}>
-          <ChartCanvas
-            height={PLOT_HEIGHT}
-            renderShapes={width => (
-              <TrendPlot width={width} percents={percents} selectedIndex={selectedIndex} />
-            )}
-          />
-          <View aria-hidden style={[styles.spread, styles.weekAxis]}>
-            <AxisLabel label={points[0]?.date} />
+        <View style={styles.plot}>
+          <WeekSlider
+            label={`${text.title}: ${spokenPercents.join(', ')}`}
+            valueText={text.spokenWeek(weekName, completionResult, onTimeResult)}
+            weekCount={weeks.length}
+            selectedIndex={selectedIndex}
+            onSelect={setSelectedIndex}
+          >
+            <ChartCanvas
+              height={PLOT_HEIGHT}
+              renderShapes={width => (
+                <TrendPlot width={width} weeks={weeks} selectedIndex={selectedIndex} />
+              )}
+            />
+          </WeekSlider>
+          <View aria-hidden style={styles.weekAxis}>
+            <AxisLabel label={formatter.formatDayAndMonth(firstWeek.startDate)} />
             <AxisLabel label={text.thisWeek} />
-          </View>
-          <View role="radiogroup" aria-label={text.title} style={styles.targets}>
-            {points.map(({name, result}, index) => (
-              <Pressable
-                key={name}
-                role="radio"
-                aria-label={`${name}, ${result}`}
-                aria-checked={index === selectedIndex}
-                onPress={() => {
-                  triggerHaptic('selection');
-                  setSelectedIndex(index);
-                }}
-                style={styles.fill}
-              />
-            ))}
           </View>
         </View>
       </View>
@@ -75,7 +76,28 @@ export function WeeklyTrendChart({weeks}: {weeks: DatedCounts[]}) {
   );
 }
 
-function AxisLabel({label}: {label?: string}) {
+function LegendRow({
+  name,
+  result,
+  isSecondary,
+}: {
+  name: string;
+  result: string;
+  isSecondary?: boolean;
+}) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.legendRow}>
+      <View style={[styles.legendPoint, !isSecondary && styles.solidPoint]} />
+      <AppText variant="secondary" style={styles.legendName}>
+        {name}
+      </AppText>
+      <AppText variant="secondary">{result}</AppText>
+    </View>
+  );
+}
+
+function AxisLabel({label}: {label: string}) {
   return (
     <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
       {label}
@@ -83,18 +105,14 @@ function AxisLabel({label}: {label?: string}) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  spread: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
-  },
-  readout: {paddingBottom: spacing.sm},
+const useStyles = createThemedStyles(({colors}) => ({
   heading: {paddingTop: 28},
-  chart: {flexDirection: 'row', gap: spacing.sm},
+  legendRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  legendPoint: {width: 10, height: 10, borderWidth: sizes.border, borderColor: colors.foreground},
+  solidPoint: {backgroundColor: colors.foreground},
+  legendName: {flexGrow: 1},
+  chart: {flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm},
   percentAxis: {height: PLOT_HEIGHT, justifyContent: 'space-between', paddingVertical: 1},
-  weekAxis: {paddingTop: spacing.xs},
-  targets: {position: 'absolute', inset: 0, flexDirection: 'row'},
-});
+  plot: {flex: 1},
+  weekAxis: {flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xs},
+}));

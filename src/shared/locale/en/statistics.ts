@@ -21,12 +21,17 @@ export const statistics = {
     weekOf: (date: string) => `Week of ${date}`,
     result: (percent: number, completedCount: number, totalCount: number) =>
       `${percent}% · ${completedCount} of ${totalCount}`,
+    onTime: 'On time',
+    completed: 'Completed',
     noResult: 'Nothing due',
+    noCompletions: 'Nothing done',
+    spokenWeek: (week: string, completed: string, onTime: string) =>
+      `${week}. Completed: ${completed}. On time: ${onTime}`,
   },
   empty: {
     title: 'Complete a reminder to see statistics',
-    message: 'Your rate and trends will show here.',
+    message: 'Your rate and trends appear here.',
     action: 'See active reminders',
   },
-  loadFailed: {title: "Statistics didn't load", message: 'Nothing was lost. Try again.'},
+  loadFailed: {title: "Couldn't load your statistics", message: 'Nothing is lost. Try again.'},
 };
