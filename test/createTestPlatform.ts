@@ -3,7 +3,7 @@ import {createFakeArchiver} from '../dev/fakes/fakeArchiver';
 import {createFakeClock} from '../dev/fakes/fakeClock';
 import {createFakePicker, createFakeSaveDialog} from '../dev/fakes/fakeFileDialogs';
 import {createFakeFileStore} from '../dev/fakes/fakeFileStore';
-import {FakeDatePicker, FakeMediaPlayer} from '../dev/fakes/fakeNativeViews';
+import {FakeDatePicker, FakeMediaPlayer, FakeVideoThumbnail} from '../dev/fakes/fakeNativeViews';
 import {createFakeNotificationScheduler} from '../dev/fakes/fakeNotificationScheduler';
 import {createFakeSqlDriver} from '../dev/fakes/fakeSqlDriver';
 import {createFakeCredentialStore, createFakeKeyValueStore} from '../dev/fakes/fakeStorage';
@@ -62,6 +62,7 @@ export async function createTestPlatform({
     systemAppearance: createFakeSystemAppearance(),
     DatePicker: FakeDatePicker,
     MediaPlayer: FakeMediaPlayer,
+    VideoThumbnail: FakeVideoThumbnail,
   } satisfies AppPlatform;
 
   /** Ends the app's process. Committed rows, files, settings and scheduled notifications remain. */

@@ -21,3 +21,7 @@ export function FakeMediaPlayer({ref, isPaused}: MediaPlayerProps) {
     />
   );
 }
+
+export function FakeVideoThumbnail() {
+  return <View testID="video-thumbnail" />;
+}

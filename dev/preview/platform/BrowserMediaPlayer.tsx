@@ -25,6 +25,7 @@ export function BrowserMediaPlayer(props: MediaPlayerProps) {
     <View style={style} aria-hidden>
       <video
         ref={videoRef}
+        data-testid="media-player"
         src={uri}
         style={VIDEO_STYLE}
         playsInline

@@ -17,6 +17,7 @@ import {
   createPersistentFileStore,
 } from './browserFiles';
 import {BrowserMediaPlayer} from './BrowserMediaPlayer';
+import {BrowserVideoThumbnail} from './BrowserVideoThumbnail';
 import {readBrowserRegionalSettings} from './browserRegionalSettings';
 import {createBrowserKeyValueStore, readStoredJson, writeStoredJson} from './browserStorage';
 import {createPersistentSqlDriver} from './persistentSqlDriver';
@@ -60,5 +61,6 @@ export async function createBrowserPlatform({timestamp, permission}: InitialDevi
     systemAppearance: createFakeSystemAppearance(),
     DatePicker: BrowserDatePicker,
     MediaPlayer: BrowserMediaPlayer,
+    VideoThumbnail: BrowserVideoThumbnail,
   } satisfies AppPlatform;
 }

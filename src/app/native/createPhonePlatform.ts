@@ -10,6 +10,7 @@ import {fileStore} from './fileStore';
 import {haptics} from './haptics';
 import {createKeyValueStore} from './keyValueStore';
 import {MediaPlayer} from './MediaPlayer';
+import {VideoThumbnail} from './VideoThumbnail';
 import {createNetworkMonitor} from './networkMonitor';
 import {createNotificationScheduler} from './notifications/notificationScheduler';
 import {photoPicker} from './photoPicker';
@@ -37,5 +38,6 @@ export function createPhonePlatform(): AppPlatform {
     systemAppearance: createSystemAppearance(),
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     MediaPlayer,
+    VideoThumbnail,
   };
 }

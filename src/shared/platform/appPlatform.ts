@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
 import type {Archiver, FilePicker, FileStore, PhotoPicker, SaveDialog} from './files';
-import type {DatePickerProps, MediaPlayerProps} from './nativeViews';
+import type {DatePickerProps, MediaPlayerProps, VideoThumbnailProps} from './nativeViews';
 import type {NotificationScheduler} from './notificationScheduler';
 import type {SqlDriver} from './sqlDriver';
 import type {CredentialStore, KeyValueStore} from './storage';
@@ -32,4 +32,5 @@ export interface AppPlatform {
   systemAppearance: SystemAppearance;
   DatePicker: ComponentType<DatePickerProps>;
   MediaPlayer: ComponentType<MediaPlayerProps>;
+  VideoThumbnail: ComponentType<VideoThumbnailProps>;
 }

@@ -25,3 +25,8 @@ export interface MediaPlayerProps {
   onEnd: () => void;
   onError: () => void;
 }
+
+/** Fills its parent with the first frame of a video, and stays transparent if it has none. */
+export interface VideoThumbnailProps {
+  uri: string;
+}

@@ -1,5 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {strings} from '../../../shared/locale';
+import {useServices} from '../../../shared/services';
 import {createThemedStyles, sizes, spacing} from '../../../shared/theme';
 import {AppIcon, AppText, SpringPressable} from '../../../shared/ui';
 import type {AttachmentFile} from '../model/useAttachmentFiles';
@@ -10,19 +11,33 @@ interface ThumbnailActions {
   onError: (file: AttachmentFile) => void;
 }
 
+interface ThumbnailProps extends ThumbnailActions {
+  file: AttachmentFile;
+  hasFrame: boolean;
+}
+
+/** Each frame holds one of the phone's few video decoders, and playback needs one more. */
+const MAX_FRAME_COUNT = 3;
+
 export function ThumbnailGrid({files, ...actions}: ThumbnailActions & {files: AttachmentFile[]}) {
   const styles = useStyles();
   if (files.length === 0) return null;
+  const filesWithFrame = files.filter(file => file.kind === 'video').slice(0, MAX_FRAME_COUNT);
   return (
     <View style={styles.grid}>
       {files.map(file => (
-        <Thumbnail key={file.id} file={file} {...actions} />
+        <Thumbnail
+          key={file.id}
+          file={file}
+          hasFrame={filesWithFrame.includes(file)}
+          {...actions}
+        />
       ))}
     </View>
   );
 }
 
-function Thumbnail({file, onOpen, onRemove, onError}: ThumbnailActions & {file: AttachmentFile}) {
+function Thumbnail({file, hasFrame, onOpen, onRemove, onError}: ThumbnailProps) {
   const styles = useStyles();
   const isVideo = file.kind === 'video';
   const {player, viewer} = strings.attachments;
@@ -34,14 +49,7 @@ function Thumbnail({file, onOpen, onRemove, onError}: ThumbnailActions & {file: 
         onPress={() => onOpen(file)}
         style={styles.tile}
       >
-        {isVideo && (
-          <>
-            <AppIcon name="video" size={32} />
-            <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-              {file.fileName}
-            </AppText>
-          </>
-        )}
+        {isVideo && <VideoTile file={file} hasFrame={hasFrame} />}
         {!isVideo && file.uri !== null && (
           <Image
             source={{uri: file.uri}}
@@ -66,17 +74,39 @@ function Thumbnail({file, onOpen, onRemove, onError}: ThumbnailActions & {file: 
   );
 }
 
+function VideoTile({file, hasFrame}: Pick<ThumbnailProps, 'file' | 'hasFrame'>) {
+  const styles = useStyles();
+  const {VideoThumbnail} = useServices().platform;
+  return (
+    <View style={styles.video}>
+      <AppText
+        variant="caption"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
+        {file.fileName}
+      </AppText>
+      {hasFrame && file.uri !== null && <VideoThumbnail uri={file.uri} />}
+      <View style={styles.playBadge}>
+        <AppIcon name="play" size={20} />
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({colors}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
   cell: {width: '33.33%', aspectRatio: 1, padding: spacing.xs},
   tile: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: sizes.radius,
     backgroundColor: colors.fillStrong,
   },
+  video: {flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+  playBadge: {padding: spacing.sm, borderRadius: 18, backgroundColor: colors.background},
   name: {position: 'absolute', bottom: 6, start: 6, end: 6, textAlign: 'center'},
   removeButton: {
     position: 'absolute',
