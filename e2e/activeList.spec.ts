@@ -107,7 +107,7 @@ test('reports a failed completion and unchecks the row', async ({app, page}) => 
 
   await page.getByRole('checkbox', {name: 'Milk'}).click();
 
-  await expect(page.getByRole('alert')).toContainText("wasn't saved");
+  await expect(page.getByRole('alert')).toContainText("Couldn't save that change");
   await expect(page.getByRole('checkbox', {name: 'Milk'})).not.toBeChecked();
 });
 

@@ -5,6 +5,7 @@ import {
   deleteStoredFiles,
   openAttachmentMenu,
   openDetailWithFiles,
+  openDetailWithLoadFailure,
   VIDEO_PATH,
 } from './support/attachments';
 
@@ -13,10 +14,10 @@ const AUDIO_NAME = 'what-to-bring.wav';
 const getButton = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
 
 const listPausedStates = (page: Page) =>
-  page.locator('video').evaluateAll(videos => videos.map(video => video.paused));
+  page.getByTestId('media-player').evaluateAll(videos => videos.map(video => video.paused));
 
 const getPlaybackSeconds = (page: Page) =>
-  page.locator('video').evaluate(video => video.currentTime);
+  page.getByTestId('media-player').evaluate(video => video.currentTime);
 
 async function openNewReminder(app: AppDriver) {
   await app.open();
@@ -77,7 +78,7 @@ test.describe('editor', () => {
 
     await attachVideo(app);
 
-    await expect(page.getByRole('alert')).toContainText('not enough space for “route.webm”');
+    await expect(page.getByRole('alert')).toContainText("isn't enough space for “route.webm”");
     await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue('Plan the route');
   });
 
@@ -254,8 +255,24 @@ test.describe('detail', () => {
 
     await removeFile(page, 'sunset.png');
 
-    await expect(page.getByRole('alert')).toContainText('could not be removed');
+    await expect(page.getByRole('alert')).toContainText("Couldn't remove the file");
     expect(await app.listStoredFiles()).toHaveLength(1);
+  });
+
+  test('Retry shows the attachments after a failed read', async ({app, page}) => {
+    await openDetailWithLoadFailure(app);
+    await expect(page.getByRole('alert')).toHaveText("Couldn't load the attachments.");
+
+    await getButton(page, 'Retry').click();
+
+    await expect(getButton(page, 'View sunset.png')).toBeVisible();
+  });
+
+  test('at most three video thumbnails hold a decoder', async ({app, page}) => {
+    await openDetailWithFiles(app, Array(5).fill('route.webm'));
+
+    await expect(getButton(page, 'Play route.webm')).toHaveCount(5);
+    await expect(page.locator('video')).toHaveCount(3);
   });
 
   test('a missing file says so, and can be removed', async ({app, page}) => {
@@ -273,7 +290,7 @@ test.describe('detail', () => {
 
     await getButton(page, 'Play damaged.mp3').click();
 
-    await expect(page.getByText('Can’t be played')).toBeVisible();
+    await expect(page.getByText("Can't be played")).toBeVisible();
   });
 
   test('an unplayable video says so in the viewer', async ({app, page}) => {
@@ -281,12 +298,12 @@ test.describe('detail', () => {
 
     await getButton(page, 'Play damaged.mp4').click();
 
-    await expect(page.getByRole('dialog')).toContainText('Can’t be played');
+    await expect(page.getByRole('dialog')).toContainText("Can't be played");
   });
 
   test('a damaged image says so', async ({app, page}) => {
     await openDetailWithFiles(app, ['damaged.png']);
 
-    await expect(page.getByText('Can’t be shown')).toBeVisible();
+    await expect(page.getByText("Can't be shown")).toBeVisible();
   });
 });

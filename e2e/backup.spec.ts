@@ -170,7 +170,7 @@ test('after a refusal, another file can be chosen', async ({app, page}) => {
   await app.open();
   await openSettingsRow(app, 'Restore or import');
   await chooseFile(app, buildFile('photos.zip', zipSync({'a.txt': new Uint8Array(1)})));
-  await expect(page.getByRole('alert')).toContainText('This isn’t a Bitbell backup');
+  await expect(page.getByRole('alert')).toContainText("This isn't a Bitbell backup");
 
   await chooseFile(app, 'test/fixtures/backup-v1.zip');
 

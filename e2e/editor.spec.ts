@@ -26,6 +26,24 @@ test('keeps a saved reminder across a reload', async ({app, page}) => {
   await expect(page.getByRole('button', {name: 'Water plants', exact: true})).toBeVisible();
 });
 
+test('grows the title field to show a long title', async ({page}) => {
+  await getTitleField(page).fill('Ask the landlord about the boiler service. '.repeat(4));
+
+  const hiddenHeight = await getTitleField(page).evaluate(
+    field => field.scrollHeight - field.clientHeight,
+  );
+
+  expect(hiddenHeight).toBe(0);
+});
+
+test('inserts no line break into the title on Enter', async ({page}) => {
+  await getTitleField(page).fill('Water plants');
+
+  await page.keyboard.press('Enter');
+
+  await expect(getTitleField(page)).toHaveValue('Water plants');
+});
+
 test('saves once on a double tap', async ({app, page}) => {
   await getTitleField(page).fill('Water plants');
 

@@ -80,7 +80,7 @@ test('a search without results offers to clear it', async ({app, page}) => {
   await openHistory(app, [PLANE_TICKETS, CAFE]);
   await getSearchField(page).fill('zebra');
 
-  await page.getByRole('button', {name: 'Clear the search'}).click();
+  await page.getByRole('button', {name: 'Clear search'}).click();
 
   await expect(getRows(page)).toHaveCount(2);
 });

@@ -80,7 +80,7 @@ test('keeps the line when the save fails', async ({app, page}) => {
   await app.failNextWrite({pattern: /INSERT INTO reminders/});
   await submitLine(page, 'Milk tomorrow');
 
-  await expect(page.getByRole('alert')).toContainText("That wasn't saved");
+  await expect(page.getByRole('alert')).toContainText("Couldn't save that reminder");
   await expect(getField(page)).toHaveValue('Milk tomorrow');
 });
 

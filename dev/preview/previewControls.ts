@@ -1,5 +1,5 @@
 import type {AppRuntime} from '../../src/app/runtime';
-import type {NotificationSystemStatus} from '../../src/shared/platform';
+import {CameraAccessError, type NotificationSystemStatus} from '../../src/shared/platform';
 import {createSampleReminders} from '../sampleData/sampleReminders';
 import {seedReminders, type ReminderSeed} from '../sampleData/seedReminders';
 import {installAirplaneMode} from './device/airplaneMode';
@@ -31,6 +31,9 @@ export function installPreviewControls(platform: BrowserPlatform, runtime: AppRu
     changeNotificationSettings(changes: Partial<NotificationSystemStatus>) {
       platform.notificationScheduler.setSystemStatus(changes);
       returnToForeground();
+    },
+    denyCameraAccess() {
+      platform.photoPicker.capturePhoto = () => Promise.reject(new CameraAccessError('denied'));
     },
     async seedReminders(seeds: ReminderSeed[]) {
       const {services} = await runtime.getSession();

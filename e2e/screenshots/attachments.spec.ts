@@ -4,6 +4,7 @@ import {
   deleteStoredFiles,
   openAttachmentMenu,
   openDetailWithFiles,
+  openDetailWithLoadFailure,
 } from '../support/attachments';
 
 test('attachments in the detail', async ({app, page}) => {
@@ -31,7 +32,7 @@ test('attachment viewer', async ({app, page}) => {
   await captureScreen(app, 'attachments-video');
 
   await page.getByRole('button', {name: 'Next file'}).click();
-  await expect(page.getByRole('dialog')).toContainText('Can’t be played');
+  await expect(page.getByRole('dialog')).toContainText("Can't be played");
   await captureScreen(app, 'attachments-video-unplayable');
 });
 
@@ -61,4 +62,17 @@ test('the attachment limit', async ({app, page}) => {
   await openDetailWithFiles(app, Array(5).fill(['sunset.png', 'meter.png']).flat());
   await page.getByRole('button', {name: 'Edit'}).click();
   await captureScreen(app, 'attachments-limit', {scrollTo: page.getByText('A reminder holds')});
+});
+
+test('camera without permission', async ({app, page}) => {
+  await app.open();
+  await page.evaluate(() => window.preview.denyCameraAccess());
+  await page.getByRole('button', {name: 'Create a reminder'}).click();
+  await (await openAttachmentMenu(page, 'Take a photo')).click();
+  await captureScreen(app, 'attachments-camera-denied', {scrollTo: page.getByRole('alert')});
+});
+
+test('attachments that fail to load', async ({app, page}) => {
+  await openDetailWithLoadFailure(app);
+  await captureScreen(app, 'attachments-error', {scrollTo: page.getByRole('alert')});
 });

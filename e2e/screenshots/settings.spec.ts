@@ -41,7 +41,7 @@ test('Delete all local data', async ({app, page}) => {
   await page.getByRole('textbox', {name: 'Type “DELETE” to confirm'}).fill('DELETE');
   await app.failNextWrite({pattern: /DELETE FROM completions/});
   await page.getByRole('button', {name: 'Delete', exact: true}).click();
-  await captureScreen(app, 'delete-all-failed');
+  await captureScreen(app, 'delete-all-failed', {scrollTo: page.getByRole('alert')});
 
   await app.pauseClock();
   await page.getByRole('button', {name: 'Delete', exact: true}).click();

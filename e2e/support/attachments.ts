@@ -29,3 +29,10 @@ export async function openDetailWithFiles(app: AppDriver, attachments: SampleFil
   await app.open({reminders: [{title: 'Renew passport', attachments}]});
   await app.page.getByRole('button', {name: /^Renew passport/}).click();
 }
+
+/** Opens the detail of a reminder with one image, and fails the first read of its attachments. */
+export async function openDetailWithLoadFailure(app: AppDriver) {
+  await app.open({reminders: [{title: 'Renew passport', attachments: ['sunset.png']}]});
+  await app.failNextWrite({pattern: /local_uri AS localUri/});
+  await app.page.getByRole('button', {name: /^Renew passport/}).click();
+}

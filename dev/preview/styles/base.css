@@ -39,6 +39,15 @@ body {
   outline: none;
 }
 
+#root ::selection {
+  background: #8886;
+}
+
+/* A multiline TextInput grows with its text on a phone. */
+#root textarea {
+  field-sizing: content;
+}
+
 /* An iframe has no env() insets, so they are set on the element that safe-area-context measures. */
 .is-framed body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;

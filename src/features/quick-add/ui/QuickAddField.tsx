@@ -1,8 +1,16 @@
 import {Fragment, useRef, useState, type ReactNode, type Ref} from 'react';
-import {Platform, ScrollView, StyleSheet, Text, TextInput, View} from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {strings} from '../../../shared/locale';
 import {createThemedStyles, sizes, spacing, textStyles, useAppTheme} from '../../../shared/theme';
-import {AppText} from '../../../shared/ui';
+import {AppText, createLineChangeHandler} from '../../../shared/ui';
 import type {TextRange} from '../model/phrase';
 
 interface QuickAddFieldProps {
@@ -32,12 +40,8 @@ export function QuickAddField({
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleChangeText(text: string) {
-    // Some keyboards send Enter to a multiline input as text.
-    if (text !== line && text.replace('\n', '') === line) onSubmit();
-    else onChangeLine(text.replace(/[\r\n]+/g, ' '));
-  }
+  const isTextLarge = useWindowDimensions().fontScale > MAX_EXAMPLE_FONT_SCALE;
+  const placeholder = isTextLarge ? strings.quickAdd.label : strings.quickAdd.placeholder;
 
   return (
     <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
@@ -57,14 +61,14 @@ export function QuickAddField({
               <Text style={styles.mark}>{line.slice(start, end)}</Text>
             </Fragment>
           ))}
-          {line === '' ? strings.quickAdd.placeholder : line.slice(markedRanges.at(-1)?.end ?? 0)}
+          {line === '' ? placeholder : line.slice(markedRanges.at(-1)?.end ?? 0)}
         </Text>
         <TextInput
           ref={ref}
           aria-label={strings.quickAdd.label}
-          placeholder={strings.quickAdd.placeholder}
+          placeholder={placeholder}
           value={line}
-          onChangeText={handleChangeText}
+          onChangeText={createLineChangeHandler({line, onChangeLine, onSubmit})}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -86,6 +90,8 @@ export function QuickAddField({
   );
 }
 
+/** Above it, the example in the placeholder would wrap. */
+const MAX_EXAMPLE_FONT_SCALE = 1.4;
 const TEXT_PADDING = 13.5;
 /** Four lines at the default text size. A longer line scrolls. */
 const MAX_HEIGHT = 111;

@@ -7,6 +7,7 @@ import {parseSearchTerms} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
 import {
+  AppButton,
   AppIconButton,
   EmptyState,
   ScreenContainer,
@@ -79,25 +80,37 @@ export function ActiveListPage() {
     );
   }
 
-  const searchButton = (isSearching || !!list?.items.length) && (
-    <AppIconButton
-      icon={isSearching ? 'close' : 'search'}
-      label={isSearching ? text.closeSearch : strings.common.search}
-      onPress={() => setSearchText(isSearching ? null : '')}
-    />
-  );
-
-  const headerActions = (
+  const listActions = (
     <>
       <SyncIndicator />
-      {searchButton}
+      {!!list?.items.length && (
+        <AppIconButton
+          icon="search"
+          label={strings.common.search}
+          onPress={() => setSearchText('')}
+        />
+      )}
     </>
+  );
+  const closeSearchButton = (
+    <AppButton
+      isCompact
+      label={strings.common.close}
+      aria-label={text.closeSearch}
+      onPress={() => setSearchText(null)}
+    />
   );
 
   return (
     <ScreenContainer
       presentation="tab"
-      header={<ScreenHeader title={text.title} actions={headerActions} />}
+      header={
+        <ScreenHeader
+          title={text.title}
+          actions={!isSearching && listActions}
+          trailing={isSearching && closeSearchButton}
+        />
+      }
       footer={<CaptureBar isHidden={isSearching} />}
     >
       {isSearching && (

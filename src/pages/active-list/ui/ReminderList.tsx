@@ -6,7 +6,7 @@ import {useCompletionActions} from '../../../features/complete-reminder';
 import {useDeleteAction} from '../../../features/delete-reminder';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
-import {SectionHeading} from '../../../shared/ui';
+import {MessageSpacer, SectionHeading} from '../../../shared/ui';
 import {SyncRefreshControl} from '../../../widgets/sync-status';
 import type {ActiveReminder} from '../api/activeListQueries';
 import type {ActiveListItem} from '../model/useActiveList';
@@ -86,6 +86,7 @@ export const ReminderList = memo(function ReminderListView({
         renderItem={renderItem}
         CellRendererComponent={SlidingCell}
         ListHeaderComponent={Header}
+        ListFooterComponent={MessageSpacer}
         refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
         onEndReached={onEndReached}
         onEndReachedThreshold={0.5}
@@ -93,7 +94,6 @@ export const ReminderList = memo(function ReminderListView({
         maintainVisibleContentPosition={{disabled: true}}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       />
       <RescheduleMenu reminder={menuReminder} onClose={() => setMenuReminder(null)} />
     </IsRemovingRowContext>
@@ -102,6 +102,4 @@ export const ReminderList = memo(function ReminderListView({
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: spacing.gutter},
-  // The last row can scroll clear of the undo bar.
-  content: {paddingBottom: 56},
 });

@@ -98,7 +98,7 @@ export const ReminderRow = memo(function ReminderRowView(props: ReminderRowProps
           pressedStyle={null}
           style={[styles.check, !isWritable && styles.disabled]}
         >
-          <CheckboxMark isChecked={isChecked} />
+          <CheckboxMark isInline isChecked={isChecked} />
         </SpringPressable>
         <RowContent
           reminder={reminder}

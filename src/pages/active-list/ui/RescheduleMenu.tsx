@@ -33,12 +33,12 @@ export function RescheduleMenu({reminder, onClose}: RescheduleMenuProps) {
     const actions: SheetAction[] = [
       buildMoveAction(strings.dates.today, 'clock', today),
       buildMoveAction(strings.dates.tomorrow, 'sun', tomorrow),
-      buildMoveAction(text.nextWeek, 'hourglass', findWeekdayOnOrAfter(addDays(today, 2), MONDAY)),
+      buildMoveAction(text.nextWeek, 'briefcase', findWeekdayOnOrAfter(addDays(today, 2), MONDAY)),
       {label: text.pickDate, icon: 'calendar', onPress: () => setPickerReminder(target)},
     ];
     if (target.repeatRule === null) return actions;
     const onPress = () => skipCurrentOccurrence(target);
-    return [...actions, {label: text.skip, icon: 'recurrence', onPress}];
+    return [...actions, {label: text.skip, icon: 'forward', onPress}];
   }
 
   return (

@@ -7,6 +7,7 @@ import {
   AppIcon,
   AppText,
   HighlightedText,
+  InlineIcon,
   SpringPressable,
   Tag,
   type SpringPressableProps,
@@ -41,8 +42,8 @@ export function RowContent({
   const syncState = hasSyncBadge ? reminder.syncState : 'synced';
   const spokenParts = [
     title,
-    ...metadata.map(entry => entry.spokenText ?? entry.text),
     notesExcerpt,
+    ...metadata.map(entry => entry.spokenText ?? entry.text),
     SYNC_LABELS[syncState],
     group === 'overdue' && strings.activeList.groups.overdue,
   ];
@@ -61,7 +62,6 @@ export function RowContent({
           text={title}
           highlights={findMatchedSubstrings(title, terms)}
         />
-        {metadata.length > 0 && <MetadataLine entries={metadata} />}
         {notesExcerpt !== null && (
           <HighlightedText
             variant="metadata"
@@ -71,6 +71,7 @@ export function RowContent({
             highlights={findMatchedSubstrings(notesExcerpt, terms)}
           />
         )}
+        {metadata.length > 0 && <MetadataLine entries={metadata} />}
       </View>
       {syncState === 'pending' && <AppIcon name="cloudUpload" size={20} color="textSecondary" />}
       {syncState === 'error' && <Tag label={SYNC_LABELS.error} isDanger />}
@@ -83,7 +84,7 @@ function MetadataLine({entries}: {entries: MetadataEntry[]}) {
     <View style={styles.metadata}>
       {entries.map(({text, icon, isDanger}, index) => (
         <View key={index} style={styles.entry}>
-          {icon && <AppIcon name={icon} size={14} color="textSecondary" />}
+          {icon && <InlineIcon name={icon} size={14} color="textSecondary" />}
           <AppText
             variant="metadata"
             color={isDanger ? 'danger' : 'textSecondary'}

@@ -18,7 +18,7 @@ const MAX_LISTED_FILE_COUNT = 5;
 function describeResult(result: BackupResult | CalendarExportResult) {
   if ('reminderCount' in result) {
     const message = strings.calendar.exportSummary(result.fileName, result.reminderCount);
-    return {icon: 'calendar', title: strings.calendar.exportSaved, message} as const;
+    return {title: strings.calendar.exportSaved, message};
   }
   const {fileName, sizeBytes, missingFileNames} = result;
   const paragraphs = [text.savedSummary(fileName, sizeBytes)];
@@ -26,7 +26,7 @@ function describeResult(result: BackupResult | CalendarExportResult) {
     const names = missingFileNames.slice(0, MAX_LISTED_FILE_COUNT).join(', ');
     paragraphs.push(text.missingFiles(missingFileNames.length, names));
   }
-  return {icon: 'backup', title: text.saved, message: paragraphs.join('\n\n')} as const;
+  return {title: text.saved, message: paragraphs.join('\n\n')};
 }
 
 export function BackupPage() {

@@ -3,7 +3,7 @@ import {memo, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDisplayTime} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
-import {SectionHeading} from '../../../shared/ui';
+import {MessageSpacer, SectionHeading} from '../../../shared/ui';
 import {
   buildHistoryItems,
   type DayHeading,
@@ -42,7 +42,7 @@ export const HistoryList = memo(function HistoryListView({
       maintainVisibleContentPosition={{disabled: true}}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      ListFooterComponent={MessageSpacer}
     />
   );
 });
@@ -64,7 +64,6 @@ function HistoryDayHeading({heading, isFirst}: {heading: DayHeading; isFirst: bo
 }
 
 const styles = StyleSheet.create({
-  content: {paddingBottom: spacing.xl},
   heading: {paddingHorizontal: spacing.gutter},
   firstHeading: {paddingTop: 14},
 });

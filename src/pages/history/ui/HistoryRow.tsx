@@ -6,10 +6,10 @@ import {strings} from '../../../shared/locale';
 import {useDisplayTime} from '../../../shared/services';
 import {sizes, spacing} from '../../../shared/theme';
 import {
-  AppIcon,
   AppText,
   CheckboxMark,
   HighlightedText,
+  InlineIcon,
   SpringPressable,
   Tag,
 } from '../../../shared/ui';
@@ -24,12 +24,12 @@ export const HistoryRow = memo(function HistoryRowView({entry}: {entry: HistoryE
   const repeatLabel = repeatRule && formatRepeatLabel(repeatRule, displayTime);
   return (
     <SpringPressable
-      aria-label={[title, status, time, repeatLabel, notesExcerpt].filter(Boolean).join(', ')}
+      aria-label={[title, status, notesExcerpt, time, repeatLabel].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ReminderDetail', {reminderId})}
       pressedScale={0.99}
       style={styles.row}
     >
-      <CheckboxMark isChecked />
+      <CheckboxMark isInline isChecked />
       <View style={styles.content}>
         <View style={styles.titleLine}>
           <HighlightedText
@@ -41,19 +41,6 @@ export const HistoryRow = memo(function HistoryRowView({entry}: {entry: HistoryE
           />
           <Tag label={status} isDanger={!onTime} />
         </View>
-        <View style={styles.metadata}>
-          <AppText variant="metadata" color="textSecondary">
-            {time}
-          </AppText>
-          {repeatLabel && (
-            <View style={styles.repeat}>
-              <AppIcon name="repeat" size={14} color="textSecondary" />
-              <AppText variant="metadata" color="textSecondary" style={styles.repeatLabel}>
-                {repeatLabel}
-              </AppText>
-            </View>
-          )}
-        </View>
         {notesExcerpt !== null && (
           <HighlightedText
             variant="metadata"
@@ -63,6 +50,19 @@ export const HistoryRow = memo(function HistoryRowView({entry}: {entry: HistoryE
             numberOfLines={2}
           />
         )}
+        <View style={styles.metadata}>
+          <AppText variant="metadata" color="textSecondary">
+            {time}
+          </AppText>
+          {repeatLabel && (
+            <View style={styles.repeat}>
+              <InlineIcon name="repeat" size={14} color="textSecondary" />
+              <AppText variant="metadata" color="textSecondary" style={styles.repeatLabel}>
+                {repeatLabel}
+              </AppText>
+            </View>
+          )}
+        </View>
       </View>
     </SpringPressable>
   );
@@ -74,12 +74,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 14,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingVertical: 9,
   },
-  content: {flex: 1, gap: 3},
+  content: {flex: 1, gap: 2},
   titleLine: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
   title: {flex: 1},
   metadata: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  repeat: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%'},
+  repeat: {flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%'},
   repeatLabel: {flexShrink: 1},
 });

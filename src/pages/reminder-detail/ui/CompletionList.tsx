@@ -50,14 +50,10 @@ export function CompletionList({reminderId}: {reminderId: string}) {
         />
       )}
       {query.isError && (
-        <>
-          <InlineError message={text.completionsFailed} />
-          <AppButton
-            variant="link"
-            label={strings.common.retry}
-            onPress={() => void query.refetch()}
-          />
-        </>
+        <InlineError
+          message={text.completionsFailed}
+          action={{label: strings.common.retry, onPress: () => void query.refetch()}}
+        />
       )}
     </>
   );

@@ -26,6 +26,9 @@ import {NotesSection} from './NotesSection';
 import {ScheduleRows} from './ScheduleRows';
 import {StatusTags} from './StatusTags';
 
+/** A longer title is set smaller, so that the schedule stays in view. */
+const LONG_TITLE_LENGTH = 80;
+
 export function ReminderDetailPage({route}: StaticScreenProps<{reminderId: string}>) {
   const query = useReminder(route.params.reminderId);
   if (!query.data) return <MissingReminderScreen query={query} />;
@@ -80,7 +83,11 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
       }
       footer={isWritable && mainButton}
     >
-      <AppText selectable role="heading" variant="detailTitle">
+      <AppText
+        selectable
+        role="heading"
+        variant={reminder.title.length > LONG_TITLE_LENGTH ? 'heading' : 'detailTitle'}
+      >
         {reminder.title}
       </AppText>
       <StatusTags reminder={reminder}>
@@ -91,9 +98,8 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
       <SnoozeRow reminder={reminder} />
       {reminder.repeatRule && isWritable && !isDone && (
         <OptionRow
-          icon="hourglass"
+          icon="forward"
           title={text.skip}
-          hasChevron
           onPress={() => leaveWithAction(() => skipCurrentOccurrence(reminder))}
         />
       )}

@@ -3,7 +3,7 @@ import {StyleSheet, View, type TextInput} from 'react-native';
 import type {DraftErrors, ReminderDraft} from '../../../entities/reminder';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
-import {TextField} from '../../../shared/ui';
+import {createLineChangeHandler, TextField} from '../../../shared/ui';
 
 interface TextFieldsProps {
   draft: ReminderDraft;
@@ -31,6 +31,7 @@ export function TextFields({draft, errors, shouldFocusTitle, onChange}: TextFiel
     <View style={styles.fields}>
       <TextField
         ref={titleRef}
+        multiline
         hasPrompt
         isLabelHidden
         label={strings.editor.title}
@@ -38,7 +39,12 @@ export function TextFields({draft, errors, shouldFocusTitle, onChange}: TextFiel
         value={draft.title}
         error={errors.title}
         enterKeyHint="done"
-        onChangeText={title => onChange({title})}
+        submitBehavior="blurAndSubmit"
+        onChangeText={createLineChangeHandler({
+          line: draft.title,
+          onChangeLine: title => onChange({title}),
+          onSubmit: () => titleRef.current?.blur(),
+        })}
       />
       <TextField
         ref={notesRef}
@@ -49,9 +55,13 @@ export function TextFields({draft, errors, shouldFocusTitle, onChange}: TextFiel
         value={draft.notes}
         error={errors.notes}
         onChangeText={notes => onChange({notes})}
+        style={styles.notes}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({fields: {gap: 10, paddingTop: spacing.sm}});
+const styles = StyleSheet.create({
+  fields: {gap: 10, paddingTop: spacing.sm},
+  notes: {minHeight: 88},
+});

@@ -47,8 +47,16 @@ export function CalendarPreviewScreen({
         detail={describeOutlook(calendar)}
       />
       <SectionHeading title={strings.backup.restore.contentsHeading} />
-      <OptionRow icon="tabActive" title={text.activeTodos} value={String(activeCount)} />
-      <OptionRow icon="tabHistory" title={text.completedTodos} value={String(completedCount)} />
+      <OptionRow
+        icon="tabActive"
+        title={strings.backup.summary.active}
+        value={String(activeCount)}
+      />
+      <OptionRow
+        icon="tabHistory"
+        title={strings.backup.summary.done}
+        value={String(completedCount)}
+      />
       {existingCount > 0 && (
         <OptionRow icon="bell" title={text.existingTodos} value={String(existingCount)} />
       )}

@@ -30,6 +30,9 @@ export function RestorePage() {
   const navigation = useNavigation();
   const {state, chooseFile, startRestore, startImport, cancelTask} = useRestoreFlow();
   const header = <ScreenHeader title={text.title} onBack={() => navigation.goBack()} />;
+  const importHeader = (
+    <ScreenHeader title={strings.calendar.title} onBack={() => navigation.goBack()} />
+  );
   const showRemindersAction = {
     label: text.showReminders,
     onPress: () => navigation.navigate('Tabs', {screen: 'Active'}, {pop: true}),
@@ -75,7 +78,7 @@ export function RestorePage() {
     case 'calendar':
       return (
         <CalendarPreviewScreen
-          header={header}
+          header={importHeader}
           {...step}
           onImport={() => startImport(step.calendar)}
           onChooseFile={chooseFile}
@@ -85,7 +88,6 @@ export function RestorePage() {
       return (
         <TransferResultScreen
           header={header}
-          icon="restore"
           title={text.finished}
           message={describeRestore(step)}
           action={showRemindersAction}
@@ -94,8 +96,7 @@ export function RestorePage() {
     case 'imported':
       return (
         <TransferResultScreen
-          header={header}
-          icon="calendar"
+          header={importHeader}
           title={strings.calendar.imported}
           message={strings.calendar.importedSummary(step.reminderCount)}
           action={showRemindersAction}

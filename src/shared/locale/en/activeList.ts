@@ -20,12 +20,12 @@ export const activeList = {
   },
   noResults: {
     title: 'No matches',
-    message: 'No active reminder has those words. Finished ones are in History.',
+    message: 'No active reminder has those words. Completed ones are in History.',
     action: 'Clear search',
   },
   loadFailed: {title: "Couldn't load your reminders", message: 'Nothing is lost. Try again.'},
   menu: {
-    title: 'Move to',
+    title: 'Reschedule',
     accessibilityAction: 'Move to another day',
     nextWeek: 'Next week',
     pickDate: 'Pick a date',

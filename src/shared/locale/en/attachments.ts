@@ -7,7 +7,7 @@ export const attachments = {
   adding: 'Adding the file…',
   limitReached: (maxCount: number) =>
     `A reminder holds up to ${maxCount} files. Remove one to add another.`,
-  loadFailed: 'The attachments could not be loaded.',
+  loadFailed: "Couldn't load the attachments.",
   fileSize: formatFileSize,
   defaultNames: {image: 'Photo', audio: 'Audio', video: 'Video'},
   menu: {
@@ -24,27 +24,27 @@ export const attachments = {
       `“${fileName}” is ${formatFileSize(sizeBytes)}. ` +
       `Choose a file of ${formatFileSize(maxBytes)} or less.`,
     unsupportedType: (fileName: string) =>
-      `“${fileName}” is not an image, audio or video file. Choose another file.`,
+      `“${fileName}” isn't an image, audio or video file. Choose another file.`,
     emptyFile: (fileName: string) => `“${fileName}” is empty. Choose another file.`,
     diskFull: (fileName: string) =>
-      `There is not enough space for “${fileName}”. Free up some space, then add it again.`,
+      `There isn't enough space for “${fileName}”. Free up some space, then add it again.`,
     copyFailed: (fileName: string) =>
-      `“${fileName}” could not be copied. Check that it is on this phone, then add it again.`,
-    cameraDenied: 'Bitbell is not allowed to use the camera. Allow it in your phone’s settings.',
-    cameraUnavailable: 'The camera is not available. Choose a photo from your library instead.',
-    pickerFailed: 'The file could not be opened. Try again.',
+      `Couldn't copy “${fileName}”. Check that it is on this phone, then add it again.`,
+    cameraDenied: "Bitbell isn't allowed to use the camera. Allow it in your phone's settings.",
+    cameraUnavailable: "The camera isn't available. Choose a photo from your library instead.",
+    pickerFailed: "Couldn't open the file. Try again.",
     openSettings: 'Open settings',
   },
   removal: {
     title: 'Remove this file?',
-    message: (fileName: string) => `Bitbell’s copy of “${fileName}” will be deleted.`,
+    message: (fileName: string) => `Bitbell's copy of “${fileName}” will be deleted.`,
     confirm: 'Remove',
-    failed: 'The file could not be removed. Try again.',
+    failed: "Couldn't remove the file. Try again.",
   },
   problems: {
     missing: 'File is missing. Remove it, or add it again.',
-    image: 'Can’t be shown. It may be damaged, or in a format this phone doesn’t open.',
-    media: 'Can’t be played. It may be damaged, or in a format this phone doesn’t play.',
+    image: "Can't be shown. It may be damaged, or in a format this phone doesn't open.",
+    media: "Can't be played. It may be damaged, or in a format this phone doesn't play.",
   },
   viewer: {
     view: (fileName: string) => `View ${fileName}`,

@@ -15,7 +15,7 @@ export const backup = {
   title: 'Back up',
   intro:
     'One ZIP file with your reminders, history, attachments and settings. Keep it somewhere other than this phone.',
-  privacy: 'The file isn’t encrypted. It never holds your server password or token.',
+  privacy: "The file isn't encrypted. It never holds your server password or token.",
   lastBackup: 'Last backup',
   lastBackupAt: (date: string) => `Last backup: ${date}`,
   never: 'Never',
@@ -30,7 +30,7 @@ export const backup = {
     title: 'Nothing to back up yet',
     message: 'Add a reminder, or restore an earlier backup.',
   },
-  loadFailed: {title: 'Your data didn’t load', message: 'Nothing is lost. Try again.'},
+  loadFailed: {title: "Couldn't load your data", message: 'Nothing is lost. Try again.'},
   summary: {
     active: 'Active reminders',
     done: 'Done reminders',
@@ -43,8 +43,8 @@ export const backup = {
 
   restore: {
     title: 'Restore',
-    intro: 'Choose a file. You’ll see what it holds before anything changes.',
-    kindsHeading: 'Files that work',
+    intro: "Choose a file. You'll see what it holds before anything changes.",
+    kindsHeading: 'Supported files',
     backupKind: {title: 'Bitbell backup (.zip)', subtitle: 'Everything, with attachments'},
     calendarKind: {
       title: 'Calendar file (.ics)',
@@ -58,13 +58,13 @@ export const backup = {
     choiceHeading: 'How to restore',
     merge: 'Merge',
     mergeHint:
-      'Adds what this phone lacks, and keeps your settings. If a reminder is in both, the newer one stays.',
+      "Adds what's missing from this phone, and keeps your settings. If a reminder is in both, the newer one stays.",
     replace: 'Replace',
-    replaceHint: 'Erases what is on this phone, and takes the backup with its settings.',
+    replaceHint: 'Erases everything on this phone, then restores the backup with its settings.',
     restore: 'Restore',
     confirmTitle: 'Replace everything?',
     confirmMessage: (reminderCount: number, completionCount: number, attachmentCount: number) =>
-      `This erases the ${formatContents(reminderCount, completionCount, attachmentCount)} on this phone. It can’t be undone.`,
+      `This erases the ${formatContents(reminderCount, completionCount, attachmentCount)} on this phone. It can't be undone.`,
     confirmServerMessage: 'Your server keeps its tasks, and they come back with the next sync.',
     finished: 'Backup restored',
     finishedSummary: (reminderCount: number, completionCount: number, attachmentCount: number) =>
@@ -88,15 +88,15 @@ export const backup = {
 
   failures: {
     saveFailed: {
-      title: 'The file wasn’t saved',
+      title: "Couldn't save the file",
       message: 'Check that this phone, and the place you chose, have free space. Then try again.',
     },
     restoreFailed: {
-      title: 'That didn’t work',
+      title: "Couldn't use this file",
       message: `${NOTHING_CHANGED} Check that the file is downloaded and that you have free storage, then try again.`,
     },
     unsupportedFile: {
-      title: 'Bitbell can’t read this kind of file',
+      title: "Bitbell can't read this kind of file",
       message: 'Choose a Bitbell backup (.zip) or a calendar file (.ics).',
     },
     emptyFile: {
@@ -108,7 +108,7 @@ export const backup = {
       message: `${NOTHING_CHANGED} Copy or download the file again, or choose an earlier backup.`,
     },
     foreignArchive: {
-      title: 'This isn’t a Bitbell backup',
+      title: "This isn't a Bitbell backup",
       message:
         'Backups have names that start with “bitbell-backup”. If this ZIP holds a calendar file, unzip it first.',
     },
@@ -117,7 +117,7 @@ export const backup = {
       message: 'Update the app, then restore it again.',
     },
     unsafePath: {
-      title: 'This file isn’t safe to open',
+      title: "This file isn't safe to open",
       message: `It points to files outside itself, which a Bitbell backup never does. ${NOTHING_CHANGED}`,
     },
     backupTooLarge: {
@@ -130,7 +130,7 @@ export const backup = {
       message: 'A part of it is missing. Export it again from the other app.',
     },
     calendarEncoding: {
-      title: 'This calendar file isn’t in UTF-8',
+      title: "This calendar file isn't in UTF-8",
       message: 'Its letters would come out wrong. Export it again, or save it as UTF-8.',
     },
     calendarTooLarge: {

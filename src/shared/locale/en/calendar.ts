@@ -1,6 +1,7 @@
 import {formatCount} from '../formatCount';
 
 export const calendar = {
+  title: 'Import',
   untitled: 'Untitled to-do',
   noteLabels: {location: 'Location', url: 'Link', categories: 'Tags', comment: 'Comment'},
 
@@ -12,24 +13,22 @@ export const calendar = {
     `${fileName} holds ${formatCount(count, 'to-do')}.`,
 
   previewHeading: 'Calendar file',
-  activeTodos: 'To do',
-  completedTodos: 'Completed',
   existingTodos: 'Already here',
   issuesHeading: 'Not carried over',
   noIssues: 'Everything can be carried over.',
-  hasIssues: 'Some parts can’t be carried over.',
+  hasIssues: "Some parts can't be carried over.",
   nothingNew: 'Nothing new to import.',
   startImport: (count: number) => `Import ${formatCount(count, 'reminder')}`,
   imported: 'Import finished',
   importedSummary: (count: number) => `Added ${formatCount(count, 'reminder')}.`,
   showMore: (count: number) => `Show ${count} more`,
   issues: {
-    unreadable: {title: 'Damaged to-dos', effect: 'They can’t be read, and are left out.'},
+    unreadable: {title: 'Damaged to-dos', effect: "They can't be read, and are left out."},
     cancelled: {title: 'Cancelled to-dos', effect: 'They are left out.'},
     event: {title: 'Events and journal entries', effect: 'Only to-dos are imported.'},
     unsupportedRepeat: {
       title: 'Other repeat rules',
-      effect: 'These won’t repeat. The rule is kept in the notes.',
+      effect: "These won't repeat. The rule is kept in the notes.",
     },
     repeatEnd: {
       title: 'The end of a repeat',

@@ -20,6 +20,6 @@ export const detail = {
   notes: 'Notes',
   completions: 'History',
   showMore: 'Show more',
-  linkFailed: "Couldn't open that link. Check that your phone has a browser.",
-  completionsFailed: "Couldn't load the completions.",
+  linkFailed: "Couldn't open that link. Check that this phone has a browser.",
+  completionsFailed: "Couldn't load this reminder's history.",
 };

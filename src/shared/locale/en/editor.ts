@@ -24,7 +24,7 @@ export const editor = {
   intervalDays: 'Days between',
   shorterMonths: 'Shorter months use their last day.',
   nextDates: (dates: string) => `Then ${dates}`,
-  saveFailed: "Couldn't save. What you typed is still here: check your free storage and try again.",
+  saveFailed: "Couldn't save. Your text is still here. Check your free storage and try again.",
   discard: {
     title: 'Discard changes?',
     newMessage: "This reminder isn't saved yet.",

@@ -5,19 +5,19 @@ export const history = {
   filters: {all: 'All', onTime: 'On time', late: 'Late'},
   empty: {
     title: 'Nothing completed yet',
-    message: 'Reminders that you mark done are kept here.',
+    message: 'What you mark done is kept here.',
     action: 'See active reminders',
   },
   noResults: {
     title: 'No matches',
-    message: 'No completed reminder has these words in its title or notes.',
-    filteredMessage: (filter: string) => `Nothing under “${filter}” has these words.`,
-    clearSearch: 'Clear the search',
+    message: 'No completed reminder has those words in its title or notes.',
+    filteredMessage: (filter: string) => `Nothing under “${filter}” has those words.`,
+    clearSearch: 'Clear search',
     showAll: 'Show all',
   },
   emptyFilter: {
     onTime: {title: 'Nothing on time yet', message: 'Reminders done by their due time show here.'},
     late: {title: 'Nothing late', message: 'Reminders done after their due time show here.'},
   },
-  loadFailed: {title: "History didn't load", message: 'Nothing was lost. Try again.'},
+  loadFailed: {title: "Couldn't load your history", message: 'Nothing is lost. Try again.'},
 };

@@ -9,5 +9,5 @@ export const quickAdd = {
   added: (title: string, due: string) => `Added for ${due}: “${title}”`,
   addedWithoutDate: (title: string) => `Added with no date: “${title}”`,
   view: 'View',
-  saveFailed: "That wasn't saved. Check your free storage and try again.",
+  saveFailed: "Couldn't save that reminder. Check your free storage and try again.",
 };

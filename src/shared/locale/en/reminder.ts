@@ -41,7 +41,7 @@ export const reminder = {
   moved: (due: string) => `Moved to ${due}`,
   skipped: (nextDue: string) => `Skipped. Next: ${nextDue}`,
   reopened: (title: string) => `Reopened “${title}”`,
-  changeFailed: "That change wasn't saved. Check your free storage and try again.",
+  changeFailed: "Couldn't save that change. Check your free storage and try again.",
   undoExpired: "It's too late to undo that.",
   readOnly: 'This project is shared with you as read-only.',
 };

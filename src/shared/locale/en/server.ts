@@ -18,7 +18,7 @@ export const server = {
   showToken: 'Show token',
   hideToken: 'Hide token',
   tokenHint:
-    'Create one in Vikunja under Settings > API Tokens. Allow projects: read all, read one; and tasks: read all, read one, create, update, delete.',
+    'Create one in Vikunja under Settings > API Tokens, with these permissions.\nProjects: read all, read one.\nTasks: read all, read one, create, update, delete.',
   connect: 'Connect',
   signIn: 'Sign in',
 

@@ -6,7 +6,7 @@ function formatMinutes(minutes: number): string {
 
 export const settings = {
   title: 'Settings',
-  saveFailed: "That setting wasn't saved. Free up some storage and try again.",
+  saveFailed: "Couldn't save that setting. Check your free storage and try again.",
   sections: {
     alerts: 'Alerts',
     look: 'Look',
@@ -23,7 +23,8 @@ export const settings = {
   onTimeGrace: {
     title: 'Counts as on time',
     message: 'Applies to reminders that you complete from now on.',
-    choice: (minutes: number) => (minutes === 0 ? 'Exactly' : `Within ${formatMinutes(minutes)}`),
+    choice: (minutes: number) =>
+      minutes === 0 ? 'By due time' : `Within ${formatMinutes(minutes)}`,
     shortChoice: (duration: string) => `+${duration}`,
   },
   haptics: 'Haptics',
@@ -60,7 +61,7 @@ export const settings = {
       'Bitbell goes online only if you connect your own server, and then talks to that server alone. Attachments are never uploaded.',
     ],
     creditsTitle: 'Credits',
-    linkFailed: "The link didn't open. Check that this phone has a browser.",
+    linkFailed: "Couldn't open that link. Check that this phone has a browser.",
     credits: [
       {
         name: 'Pixel icons',

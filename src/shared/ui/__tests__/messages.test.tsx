@@ -19,6 +19,7 @@ async function renderMessageBar() {
   );
   return {
     showUndo: (text, onUndo = () => {}) => act(() => messages.showUndo({text, onUndo})),
+    showInfo: text => act(() => messages.showInfo(text)),
     showError: text => act(() => messages.showError(text)),
     advanceBy: durationMs => act(() => clock.advanceBy(durationMs)),
   };
@@ -64,6 +65,15 @@ it('shows a repeated error once', async () => {
   showError('Not saved');
 
   expect(screen.getAllByText('Not saved')).toHaveLength(1);
+});
+
+it('replaces an info message with the next one', async () => {
+  const {showInfo} = await renderMessageBar();
+
+  showInfo('Added “Milk”');
+  showInfo('Added “Eggs”');
+
+  expect(screen.getByText(/^Added/)).toHaveTextContent('Added “Eggs”');
 });
 
 it('announces a message and its action to screen readers', async () => {

@@ -1,6 +1,7 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {createThemedStyles, sizes, spacing} from '../../theme';
-import {AppIcon, type IconName} from '../icon/AppIcon';
+import type {IconName} from '../icon/AppIcon';
+import {InlineIcon} from '../icon/InlineIcon';
 import {HardShadowBox} from '../layout/HardShadowBox';
 import {AppText, type TextColor} from '../text/AppText';
 import {BusyIndicator} from './BusyIndicator';
@@ -46,10 +47,11 @@ export function AppButton({
   const content = (
     <>
       {isBusy && <BusyIndicator color={color} />}
-      {icon && !isBusy && <AppIcon name={icon} size={20} color={color} />}
+      {icon && !isBusy && <InlineIcon name={icon} size={20} color={color} />}
       <AppText
         variant={variant === 'link' ? 'rowTitle' : 'button'}
         color={color}
+        maxFontSizeMultiplier={isCompact ? 1.3 : undefined}
         style={variant === 'link' ? styles.linkLabel : styles.label}
       >
         {label}
@@ -105,7 +107,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   primary: {borderRadius: sizes.radius, backgroundColor: colors.foreground},
   outline: {paddingHorizontal: spacing.lg},
   compact: {minHeight: 40},
-  link: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  link: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md},
   label: {flexShrink: 1, textAlign: 'center'},
   linkLabel: {flexShrink: 1, textDecorationLine: 'underline'},
   pressed: {opacity: 0.8},

@@ -1,12 +1,22 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles, sizes} from '../../theme';
 import {AppIcon} from '../icon/AppIcon';
 
+const BOX_SIZE = 22;
+
+interface CheckboxMarkProps {
+  isChecked: boolean;
+  /** Keeps a top-aligned mark centered on the first line of text at any text size. */
+  isInline?: boolean;
+}
+
 /** Decorative: the pressable parent has the `checkbox` role and its state. */
-export function CheckboxMark({isChecked}: {isChecked: boolean}) {
+export function CheckboxMark({isChecked, isInline = false}: CheckboxMarkProps) {
   const styles = useStyles();
+  const scaledSize = BOX_SIZE * useWindowDimensions().fontScale;
+  const marginTop = Math.max((scaledSize - BOX_SIZE) / 2, 0);
   return (
-    <View aria-hidden style={[styles.box, isChecked && styles.checked]}>
+    <View aria-hidden style={[styles.box, isChecked && styles.checked, isInline && {marginTop}]}>
       {isChecked && <AppIcon name="check" size={18} color="background" />}
     </View>
   );
@@ -14,8 +24,8 @@ export function CheckboxMark({isChecked}: {isChecked: boolean}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   box: {
-    width: 22,
-    height: 22,
+    width: BOX_SIZE,
+    height: BOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: sizes.radiusSmall,

@@ -50,7 +50,11 @@ export function TextField({
       <View style={[styles.field, isFocused && styles.focused, !!error && styles.invalid]}>
         {leading && <View style={styles.leading}>{leading}</View>}
         {hasPrompt && (
-          <AppText aria-hidden variant="button" style={styles.prompt}>
+          <AppText
+            aria-hidden
+            variant="button"
+            style={[styles.prompt, inputProps.multiline && styles.multilinePrompt]}
+          >
             {'>'}
           </AppText>
         )}
@@ -84,6 +88,8 @@ export function TextField({
   );
 }
 
+/** Centers one line in a field of 48. */
+const MULTILINE_PADDING = 13.5;
 const {fontFamily, fontSize, lineHeight} = textStyles.body;
 
 const useStyles = createThemedStyles(({colors}) => ({
@@ -100,6 +106,10 @@ const useStyles = createThemedStyles(({colors}) => ({
   invalid: {borderColor: colors.danger},
   leading: {paddingStart: 10},
   prompt: {paddingStart: spacing.md},
+  multilinePrompt: {
+    alignSelf: 'flex-start',
+    paddingTop: MULTILINE_PADDING - sizes.border,
+  },
   // The input and the trailing control overlap the border, to be 48 high in a field of 48.
   trailing: {margin: -sizes.border},
   // A single-line input has no lineHeight, which would shift its text down on iOS.
@@ -118,9 +128,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   inputAfterLeading: {paddingStart: 9},
   multiline: {
-    minHeight: 88,
     maxHeight: 220,
-    paddingVertical: 13,
+    paddingVertical: MULTILINE_PADDING,
     lineHeight,
     textAlignVertical: 'top',
   },

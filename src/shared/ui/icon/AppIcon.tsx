@@ -7,7 +7,7 @@ import iconPaths from './iconPaths.json';
 /** To add an icon, list it in iconNames.json and run `npm run icons`. */
 export type IconName = keyof typeof iconPaths;
 
-interface AppIconProps {
+export interface AppIconProps {
   name: IconName;
   /** Icons of the streamline-pixel set blur below 24. */
   size?: number;

@@ -1,4 +1,11 @@
-import {ScrollView, StyleSheet, useWindowDimensions, type ScrollViewProps} from 'react-native';
+import {useState} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import {spacing} from '../../theme';
 import {AppButton, type AppButtonProps} from '../controls/AppButton';
 import {AppIcon, type IconName} from '../icon/AppIcon';
@@ -12,18 +19,28 @@ interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
 }
 
 const SHORT_WINDOW_HEIGHT = 640;
+/** Below this height at the default text size, the icon would push the action out of view. */
+const MIN_HEIGHT_WITH_ICON = 280;
 
 /** An empty, no-results or error state. It fills its parent, and scrolls when it does not fit. */
 export function EmptyState({icon, title, message, action, refreshControl}: EmptyStateProps) {
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const {height: windowHeight, fontScale} = useWindowDimensions();
+  const [height, setHeight] = useState(windowHeight);
+  const hasIcon = height >= MIN_HEIGHT_WITH_ICON * Math.min(fontScale, 1.5);
   return (
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={styles.container}
       contentContainerStyle={styles.content}
     >
-      <AppIcon name={icon} size={isWindowShort ? 64 : 96} />
-      <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
+      {hasIcon && (
+        <View style={styles.icon}>
+          <AppIcon name={icon} size={windowHeight < SHORT_WINDOW_HEIGHT ? 64 : 96} />
+        </View>
+      )}
+      <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
       {message !== undefined && (
@@ -37,6 +54,7 @@ export function EmptyState({icon, title, message, action, refreshControl}: Empty
 }
 
 const styles = StyleSheet.create({
+  container: {flex: 1},
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -45,6 +63,6 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   text: {maxWidth: 320, textAlign: 'center'},
-  title: {marginTop: spacing.md},
-  action: {maxWidth: '100%', marginTop: spacing.md},
+  icon: {marginBottom: spacing.md},
+  action: {minWidth: 140, maxWidth: '100%', marginTop: spacing.md},
 });

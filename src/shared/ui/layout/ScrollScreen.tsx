@@ -1,6 +1,7 @@
 import type {Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
+import {MessageSpacer} from '../messages/MessageSpacer';
 import {ScreenContainer, type ScreenContainerProps} from './ScreenContainer';
 
 interface ScrollScreenProps extends ScreenContainerProps {
@@ -17,11 +18,12 @@ export function ScrollScreen({scrollRef, children, ...containerProps}: ScrollScr
         contentContainerStyle={styles.content}
       >
         {children}
+        <MessageSpacer />
       </ScrollView>
     </ScreenContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl},
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
 });

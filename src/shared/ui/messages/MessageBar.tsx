@@ -29,7 +29,8 @@ export function MessageBar({message, store}: {message: BarMessage; store: Messag
       <AppText
         variant="chip"
         color="background"
-        numberOfLines={kind === 'undo' ? 2 : undefined}
+        maxFontSizeMultiplier={1.5}
+        numberOfLines={action && kind !== 'error' ? 2 : undefined}
         style={styles.text}
       >
         {text}

@@ -21,6 +21,7 @@ function MessageStack({store}: {store: MessageStore}) {
     <ScrollView
       keyboardShouldPersistTaps="always"
       alwaysBounceVertical={false}
+      onLayout={event => store.state.setState({stackHeight: event.nativeEvent.layout.height})}
       style={styles.stack}
       contentContainerStyle={styles.content}
     >

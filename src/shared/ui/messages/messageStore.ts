@@ -30,11 +30,24 @@ export interface MessageActions {
   clearMessages: () => void;
 }
 
+interface MessageState {
+  /** Newest first. */
+  messages: BarMessage[];
+  /** The last measured height of the stack of bars. */
+  stackHeight: number;
+}
+
 const DURATIONS_MS_BY_KIND = {undo: 5_000, info: 5_000, error: 8_000};
 
-/** Each message has its own timer, so a new message never shortens an earlier one. */
+/** Only the newest info is shown, an error is shown once, and no undo is replaced. */
+function isReplacedBy(message: BarMessage, {kind, text}: Pick<BarMessage, 'kind' | 'text'>) {
+  if (message.kind !== kind) return false;
+  return kind === 'info' || (kind === 'error' && message.text === text);
+}
+
+/** Each message has its own timer, so a new message never shortens an undo. */
 export function createMessageStore(clock: Clock) {
-  const state = createStore<{messages: BarMessage[]}>(() => ({messages: []}));
+  const state = createStore<MessageState>(() => ({messages: [], stackHeight: 0}));
   const cancelTimerById = new Map<number, () => void>();
   let nextId = 1;
 
@@ -47,8 +60,8 @@ export function createMessageStore(clock: Clock) {
 
   function addMessage(content: Pick<BarMessage, 'kind' | 'text' | 'action'>) {
     const {kind, text, action} = content;
-    const duplicate = state.getState().messages.find(message => message.text === text);
-    if (duplicate && duplicate.kind !== 'undo') removeMessage(duplicate.id);
+    const replaced = state.getState().messages.find(message => isReplacedBy(message, content));
+    if (replaced) removeMessage(replaced.id);
 
     const id = nextId++;
     const durationMs = DURATIONS_MS_BY_KIND[kind];

@@ -6,7 +6,6 @@ import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
 import {
   ActionSheet,
-  AppButton,
   AppText,
   BusyIndicator,
   InlineError,
@@ -28,6 +27,7 @@ const MENU_ITEMS: {source: AttachmentSource; icon: IconName}[] = [
 export function DraftAttachmentsSection({draft}: {draft: DraftAttachmentsState}) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const {menu, errors} = strings.attachments;
+  const settingsAction = {label: errors.openSettings, onPress: () => void Linking.openSettings()};
 
   function openMenu() {
     Keyboard.dismiss();
@@ -40,13 +40,10 @@ export function DraftAttachmentsSection({draft}: {draft: DraftAttachmentsState})
   return (
     <>
       <AttachmentGallery attachments={draft.attachments} onRemove={draft.removeAttachment} />
-      {draft.failure && <InlineError message={draft.failure.message} />}
-      {draft.failure?.needsPermission && (
-        <AppButton
-          variant="link"
-          label={errors.openSettings}
-          onPress={() => void Linking.openSettings()}
-          style={styles.settingsButton}
+      {draft.failure && (
+        <InlineError
+          message={draft.failure.message}
+          action={draft.failure.needsPermission ? settingsAction : undefined}
         />
       )}
       <AddAttachmentRow draft={draft} onPress={openMenu} />
@@ -88,6 +85,5 @@ function AddAttachmentRow({draft, onPress}: {draft: DraftAttachmentsState; onPre
 }
 
 const styles = StyleSheet.create({
-  settingsButton: {alignSelf: 'flex-start'},
   limit: {paddingVertical: spacing.md},
 });

@@ -6,12 +6,10 @@ import {
   ScreenContainer,
   useHaptics,
   type AppButtonProps,
-  type IconName,
 } from '../../../shared/ui';
 
 interface TransferResultScreenProps {
   header: ReactNode;
-  icon: IconName;
   title: string;
   message: string;
   action: Pick<AppButtonProps, 'label' | 'onPress'>;
@@ -23,7 +21,7 @@ export function TransferResultScreen({header, action, ...content}: TransferResul
   return (
     <ScreenContainer header={header} footer={<AppButton {...action} />}>
       <View collapsable={false} role="status" aria-live="polite" style={styles.container}>
-        <EmptyState {...content} />
+        <EmptyState icon="tabHistory" {...content} />
       </View>
     </ScreenContainer>
   );
