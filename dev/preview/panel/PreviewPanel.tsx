@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {NotificationPermission} from '../../../src/shared/platform';
 import {TEST_API_TOKEN, TEST_LOGIN} from '../../server/testLogins';
 import {requestReset} from '../platform/browserStorage';
@@ -10,6 +10,36 @@ interface PanelProps {
 }
 
 const VISIBLE_ALERT_COUNT = 6;
+
+const CLOCK_REFRESH_MS = 250;
+
+function formatTimestamp({platform}: PreviewControls, timestamp: number): string {
+  const {languageTag, timeZone} = platform.regionalSettingsProvider.getRegionalSettings();
+  return new Date(timestamp).toLocaleString(languageTag, {
+    timeZone,
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}
+
+function ClockRow({controls}: PanelProps) {
+  const [time, setTime] = useState('');
+  useEffect(() => {
+    const timerId = setInterval(
+      () => setTime(formatTimestamp(controls, controls.platform.clock.getTimestamp())),
+      CLOCK_REFRESH_MS,
+    );
+    return () => clearInterval(timerId);
+  }, [controls]);
+
+  return (
+    <div className="row">
+      Clock <time>{time}</time>
+    </div>
+  );
+}
 
 function DataSection({controls}: PanelProps) {
   const [isBusy, setIsBusy] = useState(false);
@@ -23,7 +53,7 @@ function DataSection({controls}: PanelProps) {
     <section>
       <h2>Data</h2>
       <div className="button-row">
-        <button disabled={isBusy} onClick={loadSampleData}>
+        <button className="primary" disabled={isBusy} onClick={loadSampleData}>
           Load sample data
         </button>
         <button onClick={requestReset}>Reset</button>
@@ -38,6 +68,7 @@ function PhoneSection({controls}: PanelProps) {
   return (
     <section>
       <h2>Phone</h2>
+      <ClockRow controls={controls} />
       <label>
         Airplane mode
         <input
@@ -73,16 +104,8 @@ function PhoneSection({controls}: PanelProps) {
 }
 
 function AlertsSection({controls}: PanelProps) {
-  const {clock, notificationScheduler, regionalSettingsProvider} = controls.platform;
+  const {clock, notificationScheduler} = controls.platform;
   const {scheduled} = useSchedulerState(notificationScheduler);
-  const {languageTag, timeZone} = regionalSettingsProvider.getRegionalSettings();
-  const dateFormat = new Intl.DateTimeFormat(languageTag, {
-    timeZone,
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
   const [nextAlert] = scheduled;
 
   return (
@@ -92,7 +115,7 @@ function AlertsSection({controls}: PanelProps) {
         {scheduled.slice(0, VISIBLE_ALERT_COUNT).map(({id, title, fireAt}) => (
           <li key={id}>
             <span>{title}</span>
-            <time>{dateFormat.format(fireAt)}</time>
+            <time>{formatTimestamp(controls, fireAt)}</time>
           </li>
         ))}
       </ul>

@@ -1,9 +1,11 @@
 body:has(.phone) {
+  --background: light-dark(#e4e1d8, #1a1b1a);
+  --foreground: light-dark(#1b1a17, #e8e8e4);
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 40px;
-  background: light-dark(#e4e1d8, #1a1b1a);
+  gap: 56px;
+  background: var(--background);
 }
 
 .phone {
@@ -46,11 +48,14 @@ body:has(.phone) {
   mix-blend-mode: difference;
 }
 
+/* A fixed height keeps the controls in place while the alert list changes. */
 .panel {
-  width: 300px;
-  max-height: min(864px, 100vh - 24px);
+  box-sizing: border-box;
+  width: 328px;
+  height: min(864px, 100vh - 24px);
+  padding: 16px 4px;
   overflow-y: auto;
-  color: light-dark(#1b1a17, #e8e8e4);
+  color: var(--foreground);
   font: 13px/1.5 JetBrainsMono-Regular;
   font-variant-ligatures: none;
 }
@@ -71,18 +76,21 @@ body:has(.phone) {
 .panel :is(p, dt, time) {
   color: light-dark(#55534d, #a9aaa5);
 }
-.panel :is(label, li, dl > div, .button-row) {
+.panel :is(label, li, dl > div, .row, .button-row) {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
   min-height: 30px;
 }
+.panel .button-row {
+  margin-top: 8px;
+}
 .panel :is(button, select) {
   padding: 6px 10px;
-  border: 1.5px solid;
-  border-radius: 6px;
-  background: light-dark(#e4e1d8, #1a1b1a);
+  border: 2px solid var(--foreground);
+  border-radius: 8px;
+  background: var(--background);
   color: inherit;
   font: inherit;
   cursor: pointer;
@@ -92,18 +100,31 @@ body:has(.phone) {
 }
 .panel button {
   flex: auto;
+  min-height: 38px;
+  font-family: JetBrainsMono-SemiBold;
+}
+.panel button.primary {
+  background: var(--foreground);
+  color: var(--background);
 }
 .panel button:hover {
-  background: #8883;
+  opacity: 0.8;
 }
 .panel button:disabled {
   opacity: 0.5;
 }
 .panel input {
-  width: 18px;
-  height: 18px;
+  width: 20px;
+  height: 20px;
   margin: 0;
-  accent-color: light-dark(#1b1a17, #e8e8e4);
+  padding: 3px;
+  border: 2px solid var(--foreground);
+  border-radius: 4px;
+  appearance: none;
+  cursor: pointer;
+}
+.panel input:checked {
+  background: var(--foreground) content-box;
 }
 .panel li span {
   overflow: hidden;
