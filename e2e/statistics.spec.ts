@@ -72,3 +72,11 @@ test('tapping a trend point shows its week and rate', async ({app, page}) => {
   await expect(page.getByText('Week of 21 Dec')).toBeVisible();
   await expect(page.getByText('50% · 1 of 2')).toBeVisible();
 });
+
+test('dragging across the trend selects the week under the finger', async ({app, page}) => {
+  await openStatistics(app, [buildCompleted('2026-12-22T12:00')]);
+
+  await app.swipeLeft(page.getByRole('slider', {name: '8-week trend'}));
+
+  await expect(page.getByText('Week of 23 Nov')).toBeVisible();
+});

@@ -59,7 +59,7 @@ test('swipe and undo', async ({app, page}) => {
   await app.pauseClock();
   await app.swipeLeft(getButton(page, /^Renew passport/));
   await expect(getButton(page, /^Renew passport/)).toBeHidden();
-  await app.swipeLeft(getButton(page, /^Send the meter/), {widthFraction: 0.45, release: false});
+  await app.swipeLeft(getButton(page, /^Dentist/), {widthFraction: 0.45, release: false});
   await captureScreen(app, 'active-swipe-undo', {variants: ['light', 'dark']});
 });
 

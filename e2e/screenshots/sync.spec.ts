@@ -43,6 +43,9 @@ test('sign-in form', async ({app, page, server}) => {
   await getButton(page, 'Connect').click();
   await captureError(app, 'server-required-fields');
 
+  await fillLogin(page, 'tasks.example.org', TEST_LOGIN);
+  await captureScreen(app, 'server-form-filled', {variants: ['light', 'dark']});
+
   await fillLogin(page, server.url, {...TEST_LOGIN, password: 'wrong-password'});
   await getButton(page, 'Connect').click();
   await captureScreen(app, 'server-http-warning');

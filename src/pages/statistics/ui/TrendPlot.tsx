@@ -2,7 +2,7 @@ import {G, Line, Rect} from 'react-native-svg';
 import {sizes, useAppTheme} from '../../../shared/theme';
 import {getCompletionPercent, getOnTimePercent, type RangeCounts} from '../model/statistics';
 
-export const PLOT_HEIGHT = 112;
+export const PLOT_HEIGHT = 108;
 export const GRID_PERCENTS = [100, 50, 0];
 
 const PLOT_PADDING = 8;

@@ -10,6 +10,8 @@ import {GRID_PERCENTS, PLOT_HEIGHT, TrendPlot} from './TrendPlot';
 import {WeekSlider} from './WeekSlider';
 
 const text = strings.statistics.trend;
+/** A larger legend would wrap, and move the plot under the finger. */
+const MAX_FONT_SCALE = 1.4;
 
 function formatCompletionResult(week: DatedCounts): string {
   const percent = getCompletionPercent(week);
@@ -89,17 +91,19 @@ function LegendRow({
   return (
     <View accessible style={styles.legendRow}>
       <View style={[styles.legendPoint, !isSecondary && styles.solidPoint]} />
-      <AppText variant="secondary" style={styles.legendName}>
+      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.legendName}>
         {name}
       </AppText>
-      <AppText variant="secondary">{result}</AppText>
+      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {result}
+      </AppText>
     </View>
   );
 }
 
 function AxisLabel({label}: {label: string}) {
   return (
-    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {label}
     </AppText>
   );
@@ -111,7 +115,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   legendPoint: {width: 10, height: 10, borderWidth: sizes.border, borderColor: colors.foreground},
   solidPoint: {backgroundColor: colors.foreground},
   legendName: {flexGrow: 1},
-  chart: {flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm},
+  chart: {flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md},
   percentAxis: {height: PLOT_HEIGHT, justifyContent: 'space-between', paddingVertical: 1},
   plot: {flex: 1},
   weekAxis: {flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xs},

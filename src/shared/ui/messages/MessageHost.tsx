@@ -1,7 +1,7 @@
 import {useContext} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useStore} from 'zustand';
-import {spacing} from '../../theme';
+import {createThemedStyles, spacing} from '../../theme';
 import {useIsScreenFocused} from '../layout/useIsScreenFocused';
 import {MessageBar} from './MessageBar';
 import {MessageStoreContext} from './MessageProvider';
@@ -15,6 +15,7 @@ export function MessageHost() {
 }
 
 function MessageStack({store}: {store: MessageStore}) {
+  const styles = useStyles();
   const messages = useStore(store.state, state => state.messages);
   if (messages.length === 0) return null;
   return (
@@ -32,13 +33,14 @@ function MessageStack({store}: {store: MessageStore}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   stack: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    bottom: 0,
     maxHeight: '50%',
+    backgroundColor: colors.background,
   },
-  content: {gap: 6},
-});
+  content: {gap: 6, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs},
+}));

@@ -13,7 +13,7 @@ export function MessageSpacer() {
 
 function StackPlaceholder({store}: {store: MessageStore}) {
   const height = useStore(store.state, ({messages, stackHeight}) =>
-    messages.length === 0 ? 0 : stackHeight + spacing.sm,
+    messages.length === 0 ? 0 : stackHeight,
   );
   return <View style={{height}} />;
 }

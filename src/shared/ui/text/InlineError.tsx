@@ -11,15 +11,12 @@ interface InlineErrorProps {
   action?: Pick<AppButtonProps, 'label' | 'onPress'>;
 }
 
-const ICON_SIZE = 18;
-const ICON_GAP = 6;
-
 export function InlineError({message, action}: InlineErrorProps) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <>
       <View accessible role="alert" style={styles.error}>
-        <InlineIcon name="alert" size={ICON_SIZE} color="danger" />
+        <InlineIcon name="alert" size={18} color="danger" />
         <AppText variant="secondary" color="danger" style={styles.message}>
           {message}
         </AppText>
@@ -30,7 +27,7 @@ export function InlineError({message, action}: InlineErrorProps) {
 }
 
 const styles = StyleSheet.create({
-  error: {flexDirection: 'row', gap: ICON_GAP, paddingTop: spacing.sm},
+  error: {flexDirection: 'row', gap: 6, paddingTop: spacing.sm},
   message: {flex: 1},
-  action: {alignSelf: 'flex-start', marginStart: ICON_SIZE + ICON_GAP},
+  action: {alignSelf: 'flex-start'},
 });

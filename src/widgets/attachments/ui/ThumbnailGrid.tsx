@@ -90,7 +90,7 @@ function VideoTile({file, hasFrame}: Pick<ThumbnailProps, 'file' | 'hasFrame'>) 
       </AppText>
       {hasFrame && file.uri !== null && <VideoThumbnail uri={file.uri} />}
       <View style={styles.playBadge}>
-        <AppIcon name="play" size={20} />
+        <AppIcon name="play" size={20} color="background" />
       </View>
     </View>
   );
@@ -106,7 +106,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.fillStrong,
   },
   video: {flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
-  playBadge: {padding: spacing.sm, borderRadius: 18, backgroundColor: colors.background},
+  playBadge: {padding: spacing.sm, borderRadius: 18, backgroundColor: colors.foreground},
   name: {position: 'absolute', bottom: 6, start: 6, end: 6, textAlign: 'center'},
   removeButton: {
     position: 'absolute',
