@@ -29,6 +29,27 @@ test('check 5: a swiped reminder is restored unchanged by Undo', async ({app, pa
   expect(await app.queryDatabase('SELECT * FROM reminders')).toEqual(storedRows);
 });
 
+test('leaves a reminder in place after a short swipe', async ({app, page}) => {
+  await app.open({reminders: [{title: 'Dentist'}]});
+
+  await app.swipeLeft(page.getByRole('button', {name: 'Dentist', exact: true}), {
+    widthFraction: 0.12,
+  });
+
+  await expect(page.getByText('Delete', {exact: true})).toBeHidden();
+  await expect(page.getByRole('checkbox', {name: 'Dentist'})).toBeInViewport({ratio: 1});
+});
+
+test('puts a swiped row back when its deletion fails', async ({app, page}) => {
+  await app.open({reminders: [{title: 'Dentist'}]});
+  await app.failNextWrite({pattern: /UPDATE reminders/});
+
+  await app.swipeLeft(page.getByRole('button', {name: 'Dentist', exact: true}));
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('checkbox', {name: 'Dentist'})).toBeInViewport({ratio: 1});
+});
+
 test('groups reminders by due time, with counts', async ({app, page}) => {
   await app.open({
     reminders: [
