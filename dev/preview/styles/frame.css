@@ -51,7 +51,7 @@ body:has(.phone) {
 /* A fixed height keeps the controls in place while the alert list changes. */
 .panel {
   box-sizing: border-box;
-  width: 328px;
+  width: 316px;
   height: min(864px, 100vh - 24px);
   padding: 16px 4px;
   overflow-y: auto;

@@ -23,7 +23,7 @@ export const backup = {
   start: 'Back up now',
   saved: 'Backup saved',
   savedSummary: (fileName: string, sizeBytes: number) =>
-    `${fileName} · ${formatFileSize(sizeBytes)}`,
+    `${fileName}\n${formatFileSize(sizeBytes)}`,
   missingFiles: (count: number, names: string) =>
     `${formatCount(count, 'attachment')} had no file on this phone and ${count === 1 ? 'was' : 'were'} left out: ${names}`,
   empty: {
