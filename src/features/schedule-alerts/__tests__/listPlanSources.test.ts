@@ -31,16 +31,26 @@ const reminderFields = fc.record({
 });
 
 const scenarios = fc.record({
-  timeZone: fc.constantFrom('Europe/London', 'America/Santiago', 'Asia/Kathmandu'),
-  // From 24 March to 6 April, which holds the daylight saving changes of London and Santiago.
-  now: fc.integer({min: 0, max: 14 * DAY_MS}).map(offset => Date.parse('2027-03-24') + offset),
+  offsetChange: fc.constantFrom(
+    {timeZone: 'Europe/London', changeAt: Date.parse('2027-03-28T01:00Z')},
+    {timeZone: 'Europe/London', changeAt: Date.parse('2027-10-31T01:00Z')},
+    {timeZone: 'America/Santiago', changeAt: Date.parse('2027-04-04T03:00Z')},
+    {timeZone: 'Australia/Lord_Howe', changeAt: Date.parse('2027-10-02T15:30Z')},
+  ),
+  secondsFromChange: fc.oneof(
+    fc.integer({min: -3 * 3600, max: 3600}),
+    fc.integer({min: -9 * 86_400, max: 9 * 86_400}),
+  ),
   defaultAlertTime: times,
   reminders: fc.array(reminderFields, {maxLength: 900, size: 'max'}),
 });
 
 it('gives the plan that reading every reminder gives', async () => {
-  const property = fc.asyncProperty(scenarios, async ({reminders, ...settings}) => {
-    const {now, timeZone} = settings;
+  const property = fc.asyncProperty(scenarios, async scenario => {
+    const {offsetChange, secondsFromChange, defaultAlertTime, reminders} = scenario;
+    const {timeZone} = offsetChange;
+    const now = offsetChange.changeAt + secondsFromChange * 1000;
+    const settings = {now, timeZone, defaultAlertTime};
     const {database} = await createTestDevice({timestamp: now, timeZone});
     const today = getToday(settings);
     const rows = reminders.map(({dayOffset, time, repeatRule, snoozeMinutes, ...options}) =>
