@@ -136,7 +136,9 @@ test('detail of a read-only reminder', async ({app, page}) => {
 });
 
 test('detail that fails to load its history', async ({app, page}) => {
-  await app.open({time: '2027-01-11T12:00', sampleData: true});
+  const timing = {dueDate: '2027-01-12', repeatRule: {kind: 'daily'}} as const;
+  // Scheduling an alert would refresh the screen, and repeat the failed read.
+  await app.open({reminders: [{title: 'Water plants', ...timing, alertEnabled: false}]});
   await app.failNextWrite({pattern: /reopened_at IS NULL\s+ORDER BY completed_at/});
   await getButton(page, /^Water plants/).click();
   await captureScreen(app, 'detail-history-error', {scrollTo: getButton(page, 'Retry')});
