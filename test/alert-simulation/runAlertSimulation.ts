@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import type {OperatingSystem} from '../../dev/fakes/fakeTriggerStore';
 import {createAppRuntime, type AppRuntime} from '../../src/app/runtime';
 import {findReminder, getOccurrenceKey, selectReminders} from '../../src/entities/reminder';
@@ -7,6 +6,7 @@ import {deleteReminder} from '../../src/features/delete-reminder';
 import {createReminder} from '../../src/features/save-reminder';
 import {addDays, DAY_MS, getToday, HOUR_MS, MINUTE_MS} from '../../src/shared/time';
 import {createTestPlatform} from '../createTestPlatform';
+import {createRandom} from '../random';
 import {createAlertOracle} from './alertOracle';
 
 const DAY_COUNT = 90;
@@ -20,19 +20,9 @@ const MAX_ZONE_SHIFT_MS = 6 * HOUR_MS;
 const REPEAT_COUNT = 30;
 const ONE_OFFS_PER_DAY = 10;
 
-function createRandom(seed: number) {
-  const values = fc.sample(fc.noBias(fc.nat()), {seed, numRuns: 50_000});
-  const getInteger = (count: number) => values.pop() % count;
-  return {
-    getInteger,
-    hasChance: (percent: number) => getInteger(100) < percent,
-    pickItem: <Item>(items: readonly Item[]) => items[getInteger(items.length)],
-  };
-}
-
 /** Simulates 90 days of a phone on which the app is opened once a day. */
 export async function runAlertSimulation(operatingSystem: OperatingSystem, seed: number) {
-  const {getInteger, hasChance, pickItem} = createRandom(seed);
+  const {getIndex, hasChance, pickItem} = createRandom(seed);
   const platform = await createTestPlatform({timestamp: START_AT, timeZone: HOME_ZONE});
   const {clock, notificationScheduler: scheduler, regionalSettingsProvider} = platform;
   const oracle = createAlertOracle(HOME_ZONE, END_AT);
@@ -53,7 +43,7 @@ export async function runAlertSimulation(operatingSystem: OperatingSystem, seed:
 
   async function addReminder(services, dayOffset: number, repeatRule) {
     const date = addDays(getToday(services.getTimeContext()), dayOffset);
-    const time = new Date(getInteger(288) * 5 * MINUTE_MS).toISOString().slice(11, 16);
+    const time = new Date(getIndex(288) * 5 * MINUTE_MS).toISOString().slice(11, 16);
     reminderCount += 1;
     const reminder = await createReminder(services, {
       title: `Reminder ${reminderCount}`,
@@ -183,9 +173,9 @@ export async function runAlertSimulation(operatingSystem: OperatingSystem, seed:
     for (let index = 0; index < REPEAT_COUNT; index += 1) await addRepeat(services);
   });
   for (let day = 1; day <= DAY_COUNT; day += 1) {
-    const nextOpenAt = START_AT + day * DAY_MS + getInteger(HOUR_MS);
+    const nextOpenAt = START_AT + day * DAY_MS + getIndex(HOUR_MS);
     for (const hoursBeforeOpen of [20, 15, 10, 5]) {
-      await clock.advanceTo(nextOpenAt - hoursBeforeOpen * HOUR_MS + getInteger(4 * HOUR_MS));
+      await clock.advanceTo(nextOpenAt - hoursBeforeOpen * HOUR_MS + getIndex(4 * HOUR_MS));
       await runRandomEvent(nextOpenAt);
     }
     await clock.advanceTo(nextOpenAt);

@@ -21,7 +21,7 @@ import {
   type TimeContext,
 } from '../../src/shared/time';
 import {generateNotes, generateTitle} from './generateText';
-import {createRandom, type Random} from './random';
+import {createRandom, type Random} from '../random';
 
 export interface DatasetSize {
   reminderCount: number;

@@ -1,4 +1,4 @@
-import type {Random} from './random';
+import type {Random} from '../random';
 
 const VERBS = ['Call', 'Pay', 'Book', 'Renew', 'Check', 'Collect', 'Cancel', 'Email', 'Order'];
 const OBJECTS = [

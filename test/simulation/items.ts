@@ -55,11 +55,10 @@ const RULES = [
 export function pickTiming(random, kind: ItemKind) {
   const time = random.pickItem([null, '00:30', '01:30', '02:30', '18:00', '23:45']);
   if (kind === 'fixedRepeat') {
-    const date = addDays('2027-03-24', random.nextInteger(12));
+    const date = addDays('2027-03-24', random.getIndex(12));
     return {date, time, repeatRule: random.pickItem(RULES)};
   }
-  if (kind === 'oneOff' || random.nextBoolean(0.1))
-    return {date: null, time: null, repeatRule: null};
-  const date = addDays('2027-03-01', random.nextInteger(16));
-  return {date, time, repeatRule: random.nextBoolean(0.7) ? random.pickItem(RULES) : null};
+  if (kind === 'oneOff' || random.hasChance(10)) return {date: null, time: null, repeatRule: null};
+  const date = addDays('2027-03-01', random.getIndex(16));
+  return {date, time, repeatRule: random.hasChance(70) ? random.pickItem(RULES) : null};
 }

@@ -62,7 +62,7 @@ async function editSchedule(world: World, device, reminder, item) {
     await editField(world, device, reminder, 'dueAt', {timing});
   }
   if (item.kind !== 'free') return;
-  if (world.random.nextBoolean(0.3)) {
+  if (world.random.hasChance(30)) {
     await skipOccurrence(device.services, reminder.id, getOccurrenceKey(reminder));
   } else {
     await saveChanges(device, reminder, {timing: pickTiming(world.random, item.kind)});
@@ -76,7 +76,7 @@ async function toggleDone(world: World, {name, services}, reminder, item) {
     item.reopenings.push(record);
     return undefined;
   }
-  const isUndoable = world.random.nextBoolean(0.7);
+  const isUndoable = world.random.hasChance(70);
   const occurrenceKey = getOccurrenceKey(reminder);
   const result = await completeReminder(services, {
     reminderId: reminder.id,
@@ -121,7 +121,7 @@ export async function actOnPhone(world: World, device) {
     services.database,
     "WHERE state <> 'deleted' AND is_accessible = 1 AND title <> 'Anchor' ORDER BY title",
   );
-  if (world.random.nextBoolean(1 / (1 + 4 * reminders.length))) return createOnPhone(world, device);
+  if (world.random.hasChance(100 / (1 + 4 * reminders.length))) return createOnPhone(world, device);
 
   const reminder = world.random.pickItem(reminders);
   const action = world.random.pickItem(REMINDER_ACTIONS);

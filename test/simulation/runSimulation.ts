@@ -22,7 +22,7 @@ const FAULTS = [
 
 /** People act at least this far apart. */
 function passActionTime(world: World) {
-  world.passTime(2000 + world.random.nextInteger(400));
+  world.passTime(2000 + world.random.getIndex(400));
 }
 
 async function syncDevice(device) {
@@ -53,7 +53,7 @@ async function signIn(world: World, device) {
 async function actDuringRequest(world: World, device, request, busyDevices: Set<unknown>) {
   const {random} = world;
   passActionTime(world);
-  if (request.method !== 'GET' || random.nextBoolean(0.3)) {
+  if (request.method !== 'GET' || random.hasChance(30)) {
     await runUserAction(device, () => actOnPhone(world, device));
     return;
   }
@@ -73,14 +73,14 @@ function injectFaults(world: World) {
     const isWrite = request.method !== 'GET';
     if (!device.isAlive || device.services !== services) throw new TaskServerError('offline');
     busyDevices.add(device);
-    if (request.url.includes('/tasks') && random.nextBoolean(isWrite ? 0.15 : 0.03)) {
+    if (request.url.includes('/tasks') && random.hasChance(isWrite ? 15 : 3)) {
       await actDuringRequest(world, device, request, busyDevices);
     }
     busyDevices.delete(device);
 
     const fault =
-      random.nextBoolean(isWrite ? 2 * faultRate : faultRate / 2) && random.pickItem(FAULTS);
-    const isKilled = random.nextBoolean(isWrite ? 0.05 : 0.005);
+      random.hasChance(100 * (isWrite ? 2 * faultRate : faultRate / 2)) && random.pickItem(FAULTS);
+    const isKilled = random.hasChance(isWrite ? 5 : 0.5);
     if (fault) server.failNextRequest(fault);
     if (isWrite || fault || isKilled) {
       world.log(
@@ -109,7 +109,7 @@ function injectFaults(world: World) {
 
 async function actAndMaybeUndo(world: World, device) {
   const undo = await runUserAction(device, () => actOnPhone(world, device));
-  if (!undo || world.random.nextBoolean(0.7)) return;
+  if (!undo || world.random.hasChance(70)) return;
   await device.waitForIdle();
   passActionTime(world);
   await actOnWeb(world);
@@ -124,19 +124,19 @@ async function toggleNetwork(world: World, {name, networkMonitor}) {
 }
 
 function scheduleKill(world: World, device) {
-  device.statementsUntilKill = 1 + world.random.nextInteger(60);
+  device.statementsUntilKill = 1 + world.random.getIndex(60);
   world.log(`${device.name} will be killed after ${device.statementsUntilKill} statements`);
 }
 
 function toggleArchive(world: World) {
-  const isArchived = world.random.nextBoolean();
+  const isArchived = world.random.hasChance(50);
   world.log(`web sets is_archived=${isArchived}`);
   world.wasArchived ||= isArchived;
   world.server.web.updateProject(world.sideProjectId, {is_archived: isArchived});
 }
 
 function changeClock(world: World, device) {
-  if (world.random.nextBoolean(0.7)) return;
+  if (world.random.hasChance(70)) return;
   world.hasClockJumped = true;
   device.skewMs += world.random.pickItem([-HOUR_MS, -MINUTE_MS, HOUR_MS]);
   world.log(`${device.name} has skewMs=${device.skewMs}`);

@@ -80,8 +80,8 @@ function editSchedule(world: World, task, item) {
     editField(world, task, 'dueAt', {due_date: formatDueDate(41 + 3 * world.createVersion())});
   }
   if (item.kind !== 'free') return;
-  const changes = random.nextBoolean()
-    ? {due_date: formatDueDate(1 + random.nextInteger(16))}
+  const changes = random.hasChance(50)
+    ? {due_date: formatDueDate(1 + random.getIndex(16))}
     : {repeat_after: random.pickItem([0, 7200, 86_400]), repeat_mode: 0};
   server.web.updateTask(task.id, changes);
 }
@@ -115,7 +115,7 @@ const TASK_ACTIONS = [
 export function actOnWeb(world: World) {
   return world.recordWrites('web', () => {
     const tasks = world.server.web.listTasks().filter(({title}) => world.findItem(title));
-    if (world.random.nextBoolean(1 / (1 + 3 * tasks.length))) {
+    if (world.random.hasChance(100 / (1 + 3 * tasks.length))) {
       createOnWeb(world);
       return;
     }

@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 import {DAY_MS, HOUR_MS} from '../../src/shared/time';
 import {createFakeTaskServer} from '../fakes/createFakeTaskServer';
 import {createItem, parseItemId, type Item, type ItemKind} from './items';
-import {createRandom} from './random';
+import {createRandom} from '../random';
 import {createSimulatedDevice} from './simulatedDevice';
 import {createSimulatedSqlite} from './simulatedSqlite';
 

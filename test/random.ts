@@ -13,7 +13,9 @@ export function createRandom(seed: number) {
   const getInteger = (min: number, max: number) => uniformInt(generator, min, max);
   return {
     getInteger,
-    hasChance: (percent: number) => getInteger(1, 100) <= percent,
+    /** From 0 up to, and without, `count`. */
+    getIndex: (count: number) => getInteger(0, count - 1),
+    hasChance: (percent: number) => getInteger(1, 1000) <= percent * 10,
     pickItem: <Item>(items: readonly Item[]) => items[getInteger(0, items.length - 1)],
     createUuid: () =>
       createUuidFromBytes({random: Uint8Array.from({length: 16}, () => getInteger(0, 255))}),
