@@ -122,12 +122,26 @@ function listAdvances({writes}: Item) {
   );
 }
 
+/** True when the server had already been moved back from that date, which is a documented limit. */
+function isForCorrectedDate({writes}: Item, {occurrence, time}): boolean {
+  return writes.some(
+    write =>
+      write.before &&
+      write.time <= time &&
+      readOccurrence(write.before) === occurrence &&
+      readOccurrence(write.after) < occurrence,
+  );
+}
+
 function checkDueDateAfterCompletions(world: World, item: Item, task) {
   const message = `Applied once: item ${item.id} is due ${task.due_date}`;
   const lastCompleted = findMaximum(item.completions.map(({occurrence}) => occurrence));
   const occurrence = readOccurrence(task);
   const isAnyDiscarded = item.deletions.length > 0 || item.reopenings.length > 0;
-  if (!isAnyDiscarded) assert(occurrence > lastCompleted, `${message}, a completed occurrence`);
+  const isOpen = item.completions.every(
+    completion => occurrence > completion.occurrence || isForCorrectedDate(item, completion),
+  );
+  if (!isAnyDiscarded) assert(isOpen, `${message}, a completed occurrence`);
 
   if (item.kind === 'foreignRepeat') {
     assert(Number(occurrence) <= Number(lastCompleted) + HOUR_MS, `${message}, too late`);

@@ -91,6 +91,10 @@ async function toggleDone(world: World, {name, services}, reminder, item) {
     if (item.completions.findLast(({actor}) => actor === name) !== completion) return;
     await undoCompletion(services, result);
     item.completions.splice(item.completions.indexOf(completion), 1);
+    // A reopening of the undone completion leaves no change either.
+    item.reopenings = item.reopenings.filter(
+      ({actor, time}) => actor !== name || time < record.time,
+    );
   };
 }
 

@@ -53,9 +53,11 @@ export async function createWorld(seed: number) {
         sqlite: databases[index],
         getTimestamp: () => now,
         sendRequest: async (device, request) =>
-          world.handleRequest(device, request, () =>
-            world.recordWrites(device.name, () => server.transport(request)),
-          ),
+          world.handleRequest(device, request, () => {
+            const send = () => server.transport(request);
+            // Others act during a read, and their writes are not this device's.
+            return request.method === 'GET' ? send() : world.recordWrites(device.name, send);
+          }),
       }),
     ),
 

@@ -272,6 +272,22 @@ describe('delete', () => {
     expect(await getOnlyReminder(phone)).toMatchObject({id, notes: 'Balcony', syncState: 'synced'});
   });
 
+  it('keeps one Completion for a done repeat that comes back', async () => {
+    const task = await pullTask();
+    await completeOnlyReminder(phone);
+    await scenario.advanceBy(5000);
+    await editOnlyReminder(phone, {
+      timing: {date: '2027-01-12', time: null, repeatRule: {kind: 'daily'}},
+    });
+    await setOnline(phone, false);
+    await deleteReminder(phone, (await getOnlyReminder(phone)).id);
+    await scenario.advanceBy(10_000);
+    web.updateTask(task.id, {priority: 5});
+    await setOnline(phone, true);
+
+    expect(await listCompletions(phone)).toHaveLength(1);
+  });
+
   it('deletes a task that was edited elsewhere before the deletion', async () => {
     const task = await pullTask();
     await setOnline(phone, false);

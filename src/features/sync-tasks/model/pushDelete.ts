@@ -1,8 +1,14 @@
 import {deleteAttachmentFiles} from '../../../entities/attachment';
-import {isRepeating, updateReminderFields, type Reminder} from '../../../entities/reminder';
+import {
+  isRepeating,
+  updateReminderFields,
+  type Reminder,
+  type ReminderState,
+} from '../../../entities/reminder';
 import {NO_PENDING_CHANGES, saveSyncOperation} from '../../../entities/sync-operation';
 import {TaskServerError, type RemoteTask} from '../../../shared/api';
 import {purgeReminders} from '../api/linkRepository';
+import {isRepeatingTask} from '../lib/serverRepeat';
 import {findQueuedReminder, mergeIntoReminder} from './mergeIntoReminder';
 import {CONNECTION_FAILURES, TRANSIENT_FAILURES} from './retryPolicy';
 import type {SyncContext} from './syncContext';
@@ -12,6 +18,12 @@ export async function purgeDeletedReminder(context: SyncContext, reminderId: str
     purgeReminders(transaction, [reminderId]),
   );
   await deleteAttachmentFiles(context.services.platform.fileStore, attachments);
+}
+
+/** A repeat stays to-do when it is completed. It is done only if it got its rule while done. */
+function getStateBeforeDeletion(reminder: Reminder, task: RemoteTask): ReminderState {
+  if (reminder.completedAt === null) return 'todo';
+  return !isRepeating(reminder) || (task.isDone && isRepeatingTask(task)) ? 'done' : 'todo';
 }
 
 /** Fills a tombstone from its task. `deletedAt` keeps the deletion queued, for Retry. */
@@ -24,8 +36,7 @@ function restoreReminder(
   return context.commit(async transaction => {
     const queued = await findQueuedReminder(transaction, reminderId);
     if (!queued?.operation || queued.reminder.undoExpiresAt !== null) return;
-    const wasDone = queued.reminder.completedAt !== null && !isRepeating(queued.reminder);
-    const fields = {state: wasDone ? 'done' : 'todo', baseSnapshot: null} as const;
+    const fields = {state: getStateBeforeDeletion(queued.reminder, task), baseSnapshot: null};
     const changes = {...NO_PENDING_CHANGES, deletedAt};
     const operation = {...queued.operation, changes, sentWrite: null};
     await updateReminderFields(transaction, reminderId, fields);
