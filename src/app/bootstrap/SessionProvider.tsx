@@ -12,7 +12,9 @@ export function SessionProvider({session, children}: {session: AppSession; child
   const {services} = session;
   const {platform} = services;
   const queryClient = useQueryClient();
-  const [queryRefresh] = useState(() => createQueryRefreshTask(queryClient));
+  const [queryRefresh] = useState(() =>
+    createQueryRefreshTask(queryClient, () => session.reportScreensUpdated()),
+  );
   const [displayTime, setDisplayTime] = useState(() => readDisplayTime(platform));
 
   const refreshScreens = useCallback(() => {

@@ -15,10 +15,15 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Each refresh finishes before the next starts, so a stream of changes cannot starve the screens. */
-export function createQueryRefreshTask(queryClient: QueryClient): CoalescedTask {
+export function createQueryRefreshTask(
+  queryClient: QueryClient,
+  onScreensUpdated: () => void,
+): CoalescedTask {
   return createCoalescedTask('Query refresh', async () => {
     // Invalidation alone would let a query's first fetch finish with rows from before the change.
     await queryClient.cancelQueries();
     await queryClient.invalidateQueries();
+    // The timeout runs after the frame that draws the results.
+    requestAnimationFrame(() => setTimeout(onScreensUpdated, 0));
   });
 }

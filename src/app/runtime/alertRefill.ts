@@ -3,8 +3,8 @@ import {createAlertReconciler} from '../../features/schedule-alerts';
 import {createCoalescedTask} from '../../shared/lib';
 import type {AppServices} from '../../shared/services';
 
-/** Planning shares the JavaScript thread and the database with the screens, which go first. */
-const SCREEN_UPDATE_DELAY_MS = 400;
+/** Planning shares the thread and the database with the screens, and waits this long at most. */
+const SCREEN_UPDATE_TIMEOUT_MS = 400;
 
 /** Keeps due times and alerts current after a start, a change and a return to the foreground. */
 export function createAlertRefill(services: AppServices) {
@@ -23,7 +23,11 @@ export function createAlertRefill(services: AppServices) {
 
   function runAfterScreenUpdate(): void {
     timeZoneTask.request();
-    cancelDelay ??= services.platform.clock.startTimer(runNow, SCREEN_UPDATE_DELAY_MS);
+    cancelDelay ??= services.platform.clock.startTimer(runNow, SCREEN_UPDATE_TIMEOUT_MS);
+  }
+
+  function endDelay(): void {
+    if (cancelDelay) runNow();
   }
 
   // Timers stop in the background, so nothing is delayed there.
@@ -32,16 +36,17 @@ export function createAlertRefill(services: AppServices) {
 
   return {
     runNow,
+    endDelay,
     setForeground(value: boolean): void {
       isForeground = value;
       reconciler.setForeground(value);
       if (value) runAfterScreenUpdate();
-      else if (cancelDelay) runNow();
+      else endDelay();
     },
     /** Ends any delay, and resolves when the alerts match the database. */
     async flush(): Promise<void> {
       await timeZoneTask.waitForIdle();
-      if (cancelDelay) runNow();
+      endDelay();
       await timeZoneTask.waitForIdle();
       await reconciler.waitForIdle();
     },

@@ -20,6 +20,8 @@ export interface AppSession {
   /** Call it when the screens appear, and each time the app returns to the foreground. */
   enterForeground(): void;
   enterBackground(): void;
+  /** Call it once the screens show the latest change. Alert planning waits for that. */
+  reportScreensUpdated(): void;
   /** Applies the current zone and reconciles alerts. Every background run calls it. */
   refillAlerts(): void;
   /** Resolves when the work that follows the changes made so far has finished. */
@@ -53,6 +55,7 @@ export async function startAppSession(
     serverConnection,
     syncEngine,
     refillAlerts: alertRefill.runNow,
+    reportScreensUpdated: alertRefill.endDelay,
     enterForeground() {
       alertRefill.setForeground(true);
       syncEngine.setForeground(true);

@@ -17,6 +17,15 @@ it('schedules an alert within half a second of a save', async () => {
   expect(getScheduled(device)).toMatchObject([{title: 'Water plants'}]);
 });
 
+it('schedules an alert as soon as the screens have updated', async () => {
+  const device = await saveInForeground();
+
+  device.session.reportScreensUpdated();
+  await device.platform.clock.advanceBy(0);
+
+  expect(getScheduled(device)).toMatchObject([{title: 'Water plants'}]);
+});
+
 it('schedules an alert without a timer when the app leaves the foreground', async () => {
   const device = await saveInForeground();
 
