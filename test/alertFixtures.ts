@@ -1,9 +1,9 @@
-import {createTestDevice, type TestDevice} from './createTestDevice';
-
 import {EMPTY_TIMING, type ReminderDraft, type Timing} from '../src/entities/reminder';
 import {createReminder} from '../src/features/save-reminder';
+import {createTestDevice, type TestDevice} from './createTestDevice';
 
 export const DAILY = {kind: 'daily'} as const;
+export const TODAY_AT_SIX = {date: '2027-01-11', time: '18:00'};
 
 /** `dateTime` is in UTC, which is London's winter time. */
 export const parseUtc = (dateTime: string) => Date.parse(`${dateTime.replace(' ', 'T')}Z`);

@@ -1,18 +1,9 @@
-import {buildDraft, EMPTY_TIMING, findReminder, type ReminderDraft} from '../src/entities/reminder';
+import {EMPTY_TIMING, type ReminderDraft} from '../src/entities/reminder';
 import {saveSettings} from '../src/entities/settings';
-import {createReminder, editReminder} from '../src/features/save-reminder';
-import {createUuid} from '../src/shared/lib';
+import {createReminder} from '../src/features/save-reminder';
+import {storeAttachment} from './attachmentFactory';
 import type {TestDevice} from './createTestDevice';
-import {completeOccurrence} from './reminderFactory';
-
-/** Stores `bytes` as an image, and returns the attachment for `createReminder`. */
-export async function storeAttachment(device: TestDevice, bytes: number[]) {
-  const id = createUuid();
-  const localUri = `attachments/${id}.png`;
-  await device.platform.fileStore.writeBytes(localUri, Uint8Array.from(bytes));
-  const file = {kind: 'image', fileName: 'фото 1.png', mimeType: 'image/png'} as const;
-  return {id, localUri, ...file, sizeBytes: bytes.length, createdAt: device.getTimeContext().now};
-}
+import {completeOccurrence, saveEdit} from './reminderFactory';
 
 /** Adds four reminders, two completions, two attachments and two settings, through the use cases. */
 export async function addSampleUserData(device: TestDevice) {
@@ -53,8 +44,6 @@ export async function editLater(
   changes: Partial<ReminderDraft>,
 ) {
   await device.platform.clock.advanceBy(60_000);
-  const reminder = await findReminder(device.database, reminderId);
-  const initialDraft = buildDraft(reminder, device.getTimeContext().timeZone);
-  await editReminder(device, {reminderId, initialDraft, draft: {...initialDraft, ...changes}});
+  await saveEdit(device, reminderId, changes);
   await device.session.waitForIdle();
 }

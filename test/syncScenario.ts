@@ -1,14 +1,9 @@
 import {selectCompletions} from '../src/entities/completion';
-import {
-  buildDraft,
-  findReminder,
-  getOccurrenceKey,
-  selectReminders,
-} from '../src/entities/reminder';
+import {getOccurrenceKey, selectReminders} from '../src/entities/reminder';
 import {completeReminder} from '../src/features/complete-reminder';
-import {editReminder} from '../src/features/save-reminder';
 import {connectTestDevice, createTestDevice} from './createTestDevice';
 import {createFakeTaskServer} from './fakes/createFakeTaskServer';
+import {saveEdit} from './reminderFactory';
 
 const START_TIMESTAMP = Date.parse('2027-01-11T09:00:00Z');
 const STEP_MS = 5000;
@@ -31,6 +26,12 @@ export function createSyncScenario(serverOptions = {}) {
     server,
     web: server.web,
     addDevice,
+
+    /** Creates the web tasks "T0", "T1" and so on. */
+    createTasks: (count, fields = {}) =>
+      Array.from({length: count}, (_, index) =>
+        server.web.createTask({title: `T${index}`, ...fields}),
+      ),
 
     /** Runs every phone's timers. */
     async advanceBy(durationMs) {
@@ -98,13 +99,6 @@ export async function listTitles(device) {
 
 export function listCompletions(device) {
   return selectCompletions(device.database, 'ORDER BY completed_at');
-}
-
-/** Saves `changes` as the editor does. It does not wait for the sync that follows. */
-export async function saveEdit(device, reminderId, changes) {
-  const reminder = await findReminder(device.database, reminderId);
-  const initialDraft = buildDraft(reminder, device.getTimeContext().timeZone);
-  await editReminder(device, {reminderId, initialDraft, draft: {...initialDraft, ...changes}});
 }
 
 export async function editOnlyReminder(device, changes) {

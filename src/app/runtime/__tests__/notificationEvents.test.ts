@@ -7,6 +7,7 @@ import {
   getScheduled,
   listDeliveryTimes,
   listScheduledTimes,
+  TODAY_AT_SIX,
 } from '../../../../test/alertFixtures';
 import {restartTestDevice} from '../../../../test/createTestDevice';
 import {findReminder, getOccurrenceKey} from '../../../entities/reminder';
@@ -18,7 +19,7 @@ import {createAppRuntime} from '../appRuntime';
 /** Returns a device at 18:00 that shows the alert of one reminder. */
 async function createAlertingDevice(timing = {}) {
   const device = await createPermittedDevice();
-  const reminder = await addReminder(device, {date: '2027-01-11', time: '18:00', ...timing});
+  const reminder = await addReminder(device, {...TODAY_AT_SIX, ...timing});
   await advanceTo(device, '2027-01-11 18:00');
   const [notification] = getDisplayed(device);
   return {device, reminder, notification, scheduler: device.platform.notificationScheduler};

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import {storeAttachment} from '../../../../test/attachmentFactory';
 import {createTestDevice, type TestDevice} from '../../../../test/createTestDevice';
 import {reminderListArbitrary} from '../../../../test/reminderArbitraries';
 import {completeOccurrence} from '../../../../test/reminderFactory';
-import {addSampleUserData, editLater, storeAttachment} from '../../../../test/sampleUserData';
+import {addSampleUserData, editLater} from '../../../../test/sampleUserData';
 import {
   listCompletions,
   listReminders,

@@ -7,26 +7,15 @@ import {
   listTitles,
   poll,
 } from '../../../../test/syncScenario';
+import {MINUTE_MS} from '../../../shared/time';
 import {createReminder} from '../../save-reminder';
 import {readReminderSyncDetails} from '..';
 
-const MINUTE_MS = 60_000;
-
-let scenario;
-let server;
-let web;
-
-beforeEach(() => {
-  scenario = createSyncScenario({maxItemsPerPage: 2});
-  ({server, web} = scenario);
-});
-
-function createTasks(count) {
-  return Array.from({length: count}, (_, index) => web.createTask({title: `T${index}`}));
-}
+/** A few tasks then fill many pages. */
+const createScenario = () => createSyncScenario({maxItemsPerPage: 2});
 
 describe('a rate limit of 15 requests a minute', () => {
-  function enableRateLimit() {
+  function enableRateLimit(server) {
     const requestCounts = new Map();
     server.setRequestInterceptor(() => {
       const minuteIndex = Math.floor(server.clock.getTimestamp() / MINUTE_MS);
@@ -35,53 +24,57 @@ describe('a rate limit of 15 requests a minute', () => {
     });
   }
 
-  async function runInForeground(phone, minuteCount) {
+  async function runInForeground(phone, advanceBy, minuteCount) {
     phone.session.syncEngine.setForeground(true);
     for (let stepIndex = 0; stepIndex < 2 * minuteCount; stepIndex++) {
       await phone.session.waitForIdle();
-      await scenario.advanceBy(MINUTE_MS / 2);
+      await advanceBy(MINUTE_MS / 2);
     }
     await phone.session.waitForIdle();
   }
 
   it('lets a first sync of 30 pages finish', async () => {
+    const {server, addDevice, createTasks, advanceBy} = createScenario();
     createTasks(60);
-    enableRateLimit();
-    const phone = await scenario.addDevice();
+    enableRateLimit(server);
+    const phone = await addDevice();
 
-    await runInForeground(phone, 6);
+    await runInForeground(phone, advanceBy, 6);
 
     expect(await listReminders(phone)).toHaveLength(60);
     expect(getSyncStatus(phone).lastSyncAt).not.toBeNull();
   });
 
   it('lets a poll of 30 changed pages finish', async () => {
+    const {server, web, addDevice, createTasks, advanceBy} = createScenario();
     const tasks = createTasks(60);
-    const phone = await scenario.addDevice();
+    const phone = await addDevice();
     tasks.forEach(({id}) => web.updateTask(id, {title: 'Renamed'}));
-    enableRateLimit();
+    enableRateLimit(server);
 
-    await runInForeground(phone, 6);
+    await runInForeground(phone, advanceBy, 6);
 
     expect(new Set(await listTitles(phone))).toEqual(new Set(['Renamed']));
   });
 
   it('lets 20 deletions be confirmed', async () => {
+    const {server, web, addDevice, createTasks, advanceBy} = createScenario();
     const tasks = createTasks(40);
-    const phone = await scenario.addDevice();
+    const phone = await addDevice();
     tasks.slice(20).forEach(({id}) => web.deleteTask(id));
-    enableRateLimit();
+    enableRateLimit(server);
 
-    await runInForeground(phone, 6);
+    await runInForeground(phone, advanceBy, 6);
 
     expect(await listReminders(phone)).toHaveLength(20);
   });
 });
 
 it('hides a favorite that stays listed after its project is unshared', async () => {
+  const {web, addDevice} = createScenario();
   const project = web.createProject({title: 'Shared', permission: 'write'});
   web.createTask({title: 'Favorite', project_id: project.id, is_favorite: true});
-  const phone = await scenario.addDevice();
+  const phone = await addDevice();
   web.updateProject(project.id, {permission: 'none'});
 
   await phone.session.syncEngine.syncNow();
@@ -90,8 +83,9 @@ it('hides a favorite that stays listed after its project is unshared', async () 
 });
 
 it('keeps the reminders when "keep" is answered while their deletion is confirmed again', async () => {
+  const {server, web, addDevice, createTasks} = createScenario();
   const tasks = createTasks(3);
-  const phone = await scenario.addDevice();
+  const phone = await addDevice();
   const {syncEngine} = phone.session;
   tasks.forEach(({id}) => web.deleteTask(id));
   await poll(phone);
@@ -105,8 +99,9 @@ it('keeps the reminders when "keep" is answered while their deletion is confirme
 });
 
 it('shows an error, and stops, when a listed task cannot be read by its id', async () => {
+  const {server, web, addDevice} = createScenario();
   const {id} = web.createTask({title: 'Favorite'});
-  const phone = await scenario.addDevice();
+  const phone = await addDevice();
   let refusalCount = 0;
   server.setRequestInterceptor(({path}) => {
     if (path !== `/tasks/${id}` || ++refusalCount > 10) return undefined;
@@ -121,12 +116,13 @@ it('shows an error, and stops, when a listed task cannot be read by its id', asy
 });
 
 it('finds a lost create behind a proxy whose clock is ahead', async () => {
+  const {server, web, addDevice} = createScenario();
   const {transport} = server;
   server.transport = async request => {
     const response = await transport(request);
     return {...response, serverTimestamp: response.serverTimestamp + 3000};
   };
-  const phone = await scenario.addDevice();
+  const phone = await addDevice();
   server.failNextRequest('dropResponse', ({method}) => method === 'PUT');
 
   await createReminder(phone, {title: 'Once'});
@@ -137,9 +133,10 @@ it('finds a lost create behind a proxy whose clock is ahead', async () => {
 });
 
 it('pulls an edit that was made after the server’s clock was set back', async () => {
+  const {web, addDevice, setTime} = createScenario();
   const {id} = web.createTask({title: 'Before'});
-  const phone = await scenario.addDevice();
-  scenario.setTime('2027-01-11T08:00:00Z');
+  const phone = await addDevice();
+  setTime('2027-01-11T08:00:00Z');
   web.updateTask(id, {title: 'After'});
 
   await poll(phone);
@@ -149,21 +146,22 @@ it('pulls an edit that was made after the server’s clock was set back', async 
 
 describe('a server that was restored from its backup', () => {
   /** Returns the task to its state at the backup, `updated` included. */
-  function restoreTask(backedUpTask) {
+  function restoreTask(web, backedUpTask) {
     Object.assign(web.getTask(backedUpTask.id), backedUpTask);
   }
 
   async function renameAndRestore() {
+    const {web, addDevice, setTime} = createScenario();
     const backedUpTask = web.createTask({title: 'Old'});
-    const phone = await scenario.addDevice();
-    scenario.setTime('2027-01-11T10:00:00Z');
+    const phone = await addDevice();
+    setTime('2027-01-11T10:00:00Z');
     await editOnlyReminder(phone, {title: 'New'});
-    restoreTask(backedUpTask);
-    return phone;
+    restoreTask(web, backedUpTask);
+    return {web, phone};
   }
 
   it('leaves the title that it lost recoverable', async () => {
-    const phone = await renameAndRestore();
+    const {phone} = await renameAndRestore();
 
     await phone.session.syncEngine.syncNow();
 
@@ -173,12 +171,12 @@ describe('a server that was restored from its backup', () => {
   });
 
   it('deletes no reminder that it lost without asking', async () => {
-    const phone = await renameAndRestore();
+    const {web, phone} = await renameAndRestore();
     const backedUpTask = {...web.listTasks()[0]};
     await createReminder(phone, {title: 'After the backup'});
     await phone.session.waitForIdle();
     web.deleteTask(web.listTasks()[1].id);
-    restoreTask(backedUpTask);
+    restoreTask(web, backedUpTask);
 
     await phone.session.syncEngine.syncNow();
 

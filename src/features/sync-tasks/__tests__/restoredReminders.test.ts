@@ -12,37 +12,37 @@ import {insertReminders} from '../../../entities/reminder';
 import {enqueueRestoredReminders} from '../../../entities/sync-operation';
 import {createReminder} from '../../save-reminder';
 
-let scenario;
-let web;
-let oldPhone;
-
-beforeEach(async () => {
-  scenario = createSyncScenario();
-  web = scenario.web;
-  web.createTask({title: 'Base'});
-  oldPhone = await scenario.addDevice();
+/** The old phone is offline, and has pulled the task "Base", whose id is 1. */
+async function createRestoreScenario() {
+  const scenario = createSyncScenario();
+  scenario.web.createTask({title: 'Base'});
+  const oldPhone = await scenario.addDevice();
   await scenario.advanceBy(10_000);
   await setOnline(oldPhone, false);
-});
 
-async function restoreOnNewPhone(reminders) {
-  const phone = await scenario.addDevice({isConnected: false});
-  await phone.commitChange(async transaction => {
-    await insertReminders(transaction, reminders);
-    await enqueueRestoredReminders(transaction, reminders, phone.getTimeContext().now);
-  });
-  await connectTestDevice(phone, scenario.server);
-  return phone;
+  async function restoreOnNewPhone(reminders) {
+    const phone = await scenario.addDevice({isConnected: false});
+    await phone.commitChange(async transaction => {
+      await insertReminders(transaction, reminders);
+      await enqueueRestoredReminders(transaction, reminders, phone.getTimeContext().now);
+    });
+    await connectTestDevice(phone, scenario.server);
+    return phone;
+  }
+
+  return {...scenario, oldPhone, restoreOnNewPhone};
 }
 
 it('writes nothing for reminders that were in sync', async () => {
+  const {listWrites, oldPhone, restoreOnNewPhone} = await createRestoreScenario();
   const phone = await restoreOnNewPhone(await listReminders(oldPhone));
 
-  expect(scenario.listWrites()).toEqual([]);
+  expect(listWrites()).toEqual([]);
   expect((await getOnlyReminder(phone)).syncState).toBe('synced');
 });
 
 it('sends an edit that the old phone never sent', async () => {
+  const {web, oldPhone, restoreOnNewPhone} = await createRestoreScenario();
   await editOnlyReminder(oldPhone, {title: 'Unsent'});
   await restoreOnNewPhone(await listReminders(oldPhone));
 
@@ -50,19 +50,21 @@ it('sends an edit that the old phone never sent', async () => {
 });
 
 it('does not repeat an edit that was sent and then reverted on the web', async () => {
+  const {web, advanceBy, oldPhone, restoreOnNewPhone} = await createRestoreScenario();
   await editOnlyReminder(oldPhone, {title: 'Sent later'});
   const backup = await listReminders(oldPhone);
   await setOnline(oldPhone, true);
-  await scenario.advanceBy(10_000);
+  await advanceBy(10_000);
   web.updateTask(1, {title: 'Base'});
 
   expect(await listTitles(await restoreOnNewPhone(backup))).toEqual(['Base']);
 });
 
 it('adopts the task that the old phone created after the backup', async () => {
+  const {web, advanceBy, oldPhone, restoreOnNewPhone} = await createRestoreScenario();
   await createReminder(oldPhone, {title: 'New'});
   const backup = await listReminders(oldPhone);
-  await scenario.advanceBy(10_000);
+  await advanceBy(10_000);
   await setOnline(oldPhone, true);
   web.updateTask(2, {description: '<p>Newer</p>'});
 
@@ -72,6 +74,7 @@ it('adopts the task that the old phone created after the backup', async () => {
 });
 
 it('asks before it deletes a restored reminder whose task is gone', async () => {
+  const {web, oldPhone, restoreOnNewPhone} = await createRestoreScenario();
   web.createTask({title: 'Second'});
   await setOnline(oldPhone, true);
   const backup = await listReminders(oldPhone);
