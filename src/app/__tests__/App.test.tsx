@@ -1,5 +1,6 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {BackHandler, Platform, Text} from 'react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform, Text} from 'react-native';
+import {installAndroidBack} from '../../../test/androidBack';
 import {App, createAppRuntime} from '..';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createTestPlatform} from '../../../test/createTestPlatform';
@@ -8,24 +9,8 @@ import {DEFAULT_SETTINGS, saveSettings} from '../../entities/settings';
 import {RenderErrorBoundary} from '../errors/RenderErrorBoundary';
 import {AppearanceProvider} from '../bootstrap/AppearanceProvider';
 
-let backListeners;
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-  backListeners = new Set();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
-    backListeners.add(listener);
-    return {remove: () => backListeners.delete(listener)};
-  });
-});
-
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
-
-/** Calls the listeners as Android does: newest first, until one handles the press. */
-function pressAndroidBack() {
-  act(() => void [...backListeners].reverse().some(listener => listener()));
-}
 
 async function renderAppWithReminder() {
   const device = await createTestDevice();
@@ -35,6 +20,7 @@ async function renderAppWithReminder() {
 }
 
 it('opens on Retry after the database failed to open', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const platform = await createTestPlatform();
   platform.sqlDriver.failNextOpen();
   render(<App runtime={createAppRuntime(platform)} />);
@@ -45,6 +31,7 @@ it('opens on Retry after the database failed to open', async () => {
 });
 
 it('asks for an update when a newer release wrote the database', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const platform = await createTestPlatform();
   platform.sqlDriver.query('PRAGMA user_version = 999');
 
@@ -84,6 +71,7 @@ it('applies the stored theme to the system surfaces on start', async () => {
 });
 
 it('asks before Android Back discards a draft', async () => {
+  const pressAndroidBack = installAndroidBack();
   await renderAppWithReminder();
   fireEvent.press(screen.getByRole('button', {name: 'Add reminder'}));
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Dentist');
@@ -94,6 +82,7 @@ it('asks before Android Back discards a draft', async () => {
 });
 
 it('closes the search on Android Back', async () => {
+  const pressAndroidBack = installAndroidBack();
   await renderAppWithReminder();
   jest.replaceProperty(Platform, 'OS', 'android');
   fireEvent.press(screen.getByRole('button', {name: 'Search'}));

@@ -4,12 +4,7 @@ import {App} from '..';
 import {connectTestDevice, createTestDevice} from '../../../test/createTestDevice';
 import {createFakeTaskServer} from '../../../test/fakes/createFakeTaskServer';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => jest.useFakeTimers());
 
 const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl);
 

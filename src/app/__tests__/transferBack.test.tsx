@@ -1,9 +1,9 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {QueryClientProvider} from '@tanstack/react-query';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {installAndroidBack} from '../../../test/androidBack';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createTimedReminder} from '../../../test/reminderFactory';
 import {addSampleUserData} from '../../../test/sampleUserData';
@@ -18,23 +18,8 @@ import {SessionProvider} from '../bootstrap/SessionProvider';
 const Stack = createNativeStackNavigator();
 const EmptyPage = () => null;
 
-let backListeners;
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation();
-  backListeners = new Set();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
-    backListeners.add(listener);
-    return {remove: () => backListeners.delete(listener)};
-  });
-});
-
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
-
-function pressAndroidBack() {
-  act(() => void [...backListeners].reverse().some(listener => listener()));
-}
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 
@@ -71,6 +56,7 @@ function blockMethod(target, methodName) {
 }
 
 it('cancels a backup on Android Back, and stays on its screen', async () => {
+  const pressAndroidBack = installAndroidBack();
   const {platform} = await renderPage(BackupPage);
   const unblock = blockMethod(platform.archiver, 'createArchive');
   await pressButton('Back up now');
@@ -85,6 +71,7 @@ it('cancels a backup on Android Back, and stays on its screen', async () => {
 });
 
 it('cancels a restore on Android Back, and changes nothing', async () => {
+  const pressAndroidBack = installAndroidBack();
   const source = await createTestDevice();
   await addSampleUserData(source);
   const content = await saveBackup(source);

@@ -1,3 +1,4 @@
+import {DAY_MS, MINUTE_MS} from '../../../shared/time';
 import {createServerConnection} from '..';
 import {
   createFakeCredentialStore,
@@ -5,9 +6,6 @@ import {
 } from '../../../../dev/fakes/fakeStorage';
 import {TEST_API_TOKEN, TEST_LOGIN} from '../../../../dev/server/testLogins';
 import {createFakeTaskServer} from '../../../../test/fakes/createFakeTaskServer';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 const isRefreshRequest = request => request.path === '/user/token/refresh';
 

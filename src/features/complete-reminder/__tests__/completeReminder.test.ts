@@ -112,6 +112,7 @@ it('keeps a completion when the app is killed inside the undo window', async () 
   const device = await createTestDevice();
   const reminder = await createTimedReminder(device);
   await completeOccurrence(device, reminder);
+  await device.session.waitForIdle();
 
   const restarted = await restartTestDevice(device);
 

@@ -55,6 +55,7 @@ it('finishes a deletion on the start after a kill inside the undo window', async
   const device = await createTestDevice();
   const {reminder, localUri} = await createReminderWithFile(device);
   await deleteReminder(device, reminder.id);
+  await device.session.waitForIdle();
 
   const restarted = await restartTestDevice(device);
 
