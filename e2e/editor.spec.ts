@@ -1,4 +1,5 @@
 import {expect, test} from './support';
+import {getButton} from './support/locators';
 
 test.beforeEach(async ({app, page}) => {
   await app.open();
@@ -6,7 +7,7 @@ test.beforeEach(async ({app, page}) => {
 });
 
 const getTitleField = page => page.getByRole('textbox', {name: 'Title'});
-const pressButton = (page, name) => page.getByRole('button', {name, exact: true}).click();
+const pressButton = (page, name) => getButton(page, name).click();
 const chooseOption = (page, name) => page.getByRole('radio', {name, exact: true}).click();
 
 test('check 2: an empty title shows "Title required" and saves nothing', async ({app, page}) => {

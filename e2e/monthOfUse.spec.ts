@@ -1,9 +1,8 @@
 import {expect, type AppDriver} from './support';
+import {getButton, getField} from './support/locators';
 import {
   connectServer,
   editTitle,
-  getButton,
-  getField,
   listTaskTitles,
   runSyncNow,
   test,

@@ -5,11 +5,10 @@ import {
   TWO_FACTOR_TEST_LOGIN,
 } from '../dev/server/testLogins';
 import {expect} from './support';
+import {getButton, getField} from './support/locators';
 import {
   connectServer,
   fillLogin,
-  getButton,
-  getField,
   getSyncStatus,
   listTaskTitles,
   openServerPage,

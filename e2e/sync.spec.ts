@@ -1,11 +1,10 @@
 import {TEST_LOGIN} from '../dev/server/testLogins';
 import {expect} from './support';
+import {getButton, getField} from './support/locators';
 import {
   connectServer,
   createTitleConflict,
   editTitle,
-  getButton,
-  getField,
   getSyncStatus,
   listTaskTitles,
   refuseUpdates,

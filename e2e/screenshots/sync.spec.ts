@@ -4,13 +4,12 @@ import {
   TWO_FACTOR_TEST_LOGIN,
 } from '../../dev/server/testLogins';
 import {captureScreen, expect} from '../support';
+import {getButton, getField} from '../support/locators';
 import {
   connectServer,
   createTitleConflict,
   editTitle,
   fillLogin,
-  getButton,
-  getField,
   getSyncStatus,
   openServerPage,
   refuseUpdates,

@@ -2,6 +2,7 @@ import {truncateSync, writeFileSync} from 'node:fs';
 import {test, type Page} from '@playwright/test';
 import type {SampleFileName} from '../../dev/sampleData/sampleFiles';
 import type {AppDriver} from './AppDriver';
+import {getButton} from './locators';
 
 export const VIDEO_PATH = 'dev/sampleData/route.webm';
 
@@ -19,7 +20,7 @@ export async function openAttachmentMenu(page: Page, name: string) {
   return page.getByRole('button', {name});
 }
 
-/** Deletes the stored files behind the app's back. */
+/** Deletes the stored files, and leaves their rows. */
 export async function deleteStoredFiles(app: AppDriver) {
   await app.page.evaluate(() => window.preview.platform.fileStore.deletePath('attachments'));
   await app.returnToForeground();
@@ -35,4 +36,12 @@ export async function openDetailWithLoadFailure(app: AppDriver) {
   await app.open({reminders: [{title: 'Renew passport', attachments: ['sunset.png']}]});
   await app.failNextWrite({pattern: /local_uri AS localUri/});
   await app.page.getByRole('button', {name: /^Renew passport/}).click();
+}
+
+export const getPlaybackSeconds = (page: Page) =>
+  page.getByTestId('media-player').evaluate(video => video.currentTime);
+
+export async function removeFile(page: Page, fileName: string) {
+  await getButton(page, `Remove ${fileName}`).last().click();
+  await getButton(page, 'Remove').click();
 }

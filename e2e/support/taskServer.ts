@@ -7,6 +7,7 @@ import {
 import {TEST_LOGIN} from '../../dev/server/testLogins';
 import type {AppDriver} from './AppDriver';
 import {test as base} from './fixtures';
+import {getButton, getField} from './locators';
 
 /** The time at which AppDriver starts a phone by default. */
 const START_TIMESTAMP = Date.parse('2027-01-11T09:00:00Z');
@@ -31,12 +32,6 @@ export const test = base.extend<ServerFixtures>({
   },
   server: async ({startServer}, provide) => provide(await startServer()),
 });
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-export const getField = (page: Page, label: string) =>
-  page.getByRole('textbox', {name: label, exact: true});
 
 export const getSyncStatus = (page: Page, label: string) =>
   getButton(page, `Sync status: ${label}`);
