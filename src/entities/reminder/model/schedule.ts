@@ -109,6 +109,12 @@ export function getOccurrenceKey({dueAt, dueLocalDate}: Schedule): string {
   return dueLocalDate ?? (dueAt === null ? 'undated' : String(dueAt));
 }
 
+/** Like `getOccurrenceKey`, but the same for every occurrence of a repeat. */
+export function getScheduleKey(schedule: Schedule): string {
+  const {repeatRule, dueLocalTime} = schedule;
+  return repeatRule ? JSON.stringify([repeatRule, dueLocalTime]) : getOccurrenceKey(schedule);
+}
+
 /**
  * Returns the occurrence that `occurrenceKey` names while it is still open: the current one, or a
  * later one of a repeat. Returns null once it was completed, skipped or moved.

@@ -1,12 +1,7 @@
 import {strFromU8, unzipSync} from 'fflate';
-import {
-  connectTestDevice,
-  createTestDevice,
-  type TestDevice,
-} from '../../../../test/createTestDevice';
-import {createFakeTaskServer} from '../../../../test/fakes/createFakeTaskServer';
+import {connectTestDevice, type TestDevice} from '../../../../test/createTestDevice';
 import {completeOccurrence} from '../../../../test/reminderFactory';
-import {addSampleUserData, editLater} from '../../../../test/sampleUserData';
+import {editLater} from '../../../../test/sampleUserData';
 import {
   importFile,
   listCompletions,
@@ -20,31 +15,13 @@ import {findReminder} from '../../../entities/reminder';
 import {deleteReminder} from '../../delete-reminder';
 import {createReminder} from '../../save-reminder';
 import type {RestoreMode} from '..';
-
-const SAMPLE_TITLES = ['Fix the bike light', 'Pay rent', 'Renew passport', 'Water plants'];
-
-/** A phone with the sample data, and a server that follows its clock. */
-async function createSetup({isConnected = true} = {}) {
-  const clock = {getTimestamp: () => 0};
-  const server = createFakeTaskServer({clock});
-  const source = await createTestDevice({server});
-  clock.getTimestamp = source.platform.clock.getTimestamp;
-  if (isConnected) await connectTestDevice(source, server);
-  const reminders = await addSampleUserData(source);
-
-  /** Starts a new phone a minute later. */
-  async function createTarget() {
-    await source.platform.clock.advanceBy(60_000);
-    return createTestDevice({server, timestamp: clock.getTimestamp()});
-  }
-  const listServerTitles = () =>
-    server.web
-      .listTasks()
-      .map(({title}) => title)
-      .sort();
-  const getTaskId = async ({id}) => (await findReminder(source.database, id)).remoteId;
-  return {server, source, ...reminders, createTarget, listServerTitles, getTaskId};
-}
+import {
+  createSetup,
+  listTitles,
+  RESTORE_CASES,
+  restoreAndConnect,
+  SAMPLE_TITLES,
+} from './restoreScenario';
 
 async function setOnline(device: TestDevice, isOnline: boolean) {
   device.platform.networkMonitor.setConnected(isOnline);
@@ -52,68 +29,22 @@ async function setOnline(device: TestDevice, isOnline: boolean) {
   await device.session.waitForIdle();
 }
 
-async function listTitles(device: TestDevice) {
-  return (await listReminders(device)).map(({title}) => title).sort();
-}
-
-describe.each<[RestoreMode, string]>([
-  ['merge', 'before'],
-  ['merge', 'after'],
-  ['replace', 'before'],
-  ['replace', 'after'],
-])('%s on a new phone, %s it connects', (mode, order) => {
-  async function restoreAndConnect({server, createTarget}, archive: Uint8Array) {
-    const target = await createTarget();
-    if (order === 'after') await connectTestDevice(target, server);
-    await restoreFile(target, archive, mode);
-    if (order === 'before') await connectTestDevice(target, server);
-    await target.session.syncEngine.syncNow();
-    return target;
-  }
-
+describe.each(RESTORE_CASES)('%s on a new phone, %s it connects', (mode, order) => {
   it('duplicates no reminder, task or completion', async () => {
     const setup = await createSetup();
 
-    const target = await restoreAndConnect(setup, await saveBackup(setup.source));
+    const target = await restoreAndConnect(setup, await saveBackup(setup.source), mode, order);
 
     expect(await listTitles(target)).toEqual(SAMPLE_TITLES);
     expect(setup.listServerTitles()).toEqual(SAMPLE_TITLES);
     expect(await listCompletions(target)).toHaveLength(2);
-  });
-
-  it('duplicates nothing that was uploaded after the backup', async () => {
-    const setup = await createSetup({isConnected: false});
-    const archive = await saveBackup(setup.source);
-    await connectTestDevice(setup.source, setup.server);
-
-    const target = await restoreAndConnect(setup, archive);
-
-    expect(await listTitles(target)).toEqual(SAMPLE_TITLES);
-    expect(setup.listServerTitles()).toEqual(SAMPLE_TITLES);
-    expect(await listCompletions(target)).toHaveLength(2);
-  });
-
-  it.each([
-    ['notes', {description: 'Ask for the fast track'}],
-    ['due date', {due_date: '2027-02-01T12:00:00Z'}],
-  ])('duplicates no task that was uploaded after the backup and got new %s', async (_, patch) => {
-    const setup = await createSetup({isConnected: false});
-    const archive = await saveBackup(setup.source);
-    await connectTestDevice(setup.source, setup.server);
-    await setup.source.platform.clock.advanceBy(60_000);
-    setup.server.web.updateTask(await setup.getTaskId(setup.passport), patch);
-
-    const target = await restoreAndConnect(setup, archive);
-
-    expect(await listTitles(target)).toEqual(SAMPLE_TITLES);
-    expect(setup.listServerTitles()).toEqual(SAMPLE_TITLES);
   });
 
   it('writes nothing to a server that matches the backup', async () => {
     const setup = await createSetup();
     const expectedTasks = setup.server.web.listTasks();
 
-    await restoreAndConnect(setup, await saveBackup(setup.source));
+    await restoreAndConnect(setup, await saveBackup(setup.source), mode, order);
 
     expect(setup.server.web.listTasks()).toEqual(expectedTasks);
   });
@@ -121,7 +52,7 @@ describe.each<[RestoreMode, string]>([
   it('gives the task its attachments and alert options', async () => {
     const setup = await createSetup();
 
-    const target = await restoreAndConnect(setup, await saveBackup(setup.source));
+    const target = await restoreAndConnect(setup, await saveBackup(setup.source), mode, order);
 
     const {reminders, attachments} = await readUserData(target);
     const {id, earlyAlertMinutes} = reminders.find(({title}) => title === 'Renew passport');
@@ -134,7 +65,7 @@ describe.each<[RestoreMode, string]>([
     const archive = await saveBackup(setup.source);
     setup.server.web.createTask({title: 'Added later'});
 
-    const target = await restoreAndConnect(setup, archive);
+    const target = await restoreAndConnect(setup, archive, mode, order);
 
     expect(setup.listServerTitles()).toContain('Added later');
     expect(await listTitles(target)).toContain('Added later');
@@ -148,7 +79,7 @@ describe.each<[RestoreMode, string]>([
     await source.platform.clock.advanceBy(5000);
     await source.session.waitForIdle();
 
-    const target = await restoreAndConnect(setup, archive);
+    const target = await restoreAndConnect(setup, archive, mode, order);
 
     const reminder = (await listReminders(target)).find(({title}) => title === 'Water plants');
     expect(reminder.dueLocalDate).toBe('2027-01-15');
@@ -159,7 +90,7 @@ describe.each<[RestoreMode, string]>([
     await setOnline(setup.source, false);
     await editLater(setup.source, setup.light.id, {title: 'Unsent'});
 
-    await restoreAndConnect(setup, await saveBackup(setup.source));
+    await restoreAndConnect(setup, await saveBackup(setup.source), mode, order);
 
     expect(setup.server.web.getTask(await setup.getTaskId(setup.light)).title).toBe('Unsent');
   });
@@ -173,7 +104,7 @@ describe.each<[RestoreMode, string]>([
     await source.platform.clock.advanceBy(60_000);
     server.web.updateTask(await setup.getTaskId(light), {title: 'Newer'});
 
-    const target = await restoreAndConnect(setup, archive);
+    const target = await restoreAndConnect(setup, archive, mode, order);
 
     expect(setup.listServerTitles()).toEqual(['Newer', ...SAMPLE_TITLES.slice(1)]);
     expect(await listTitles(target)).toEqual(setup.listServerTitles());
@@ -185,7 +116,7 @@ describe.each<[RestoreMode, string]>([
     await deleteReminder(setup.source, setup.light.id);
     await setup.source.platform.clock.advanceBy(5000);
 
-    await restoreAndConnect(setup, await saveBackup(setup.source));
+    await restoreAndConnect(setup, await saveBackup(setup.source), mode, order);
 
     expect(setup.listServerTitles()).toEqual(SAMPLE_TITLES);
   });
@@ -234,34 +165,6 @@ describe.each<RestoreMode>(['merge', 'replace'])(
     });
   },
 );
-
-it('merges a task that was uploaded after the backup and renamed, by its notes and schedule', async () => {
-  const setup = await createSetup({isConnected: false});
-  const {server, source, passport} = setup;
-  const archive = await saveBackup(source);
-  await connectTestDevice(source, server);
-  server.web.updateTask(await setup.getTaskId(passport), {title: 'Renew both passports'});
-  const target = await setup.createTarget();
-  await connectTestDevice(target, server);
-
-  await restoreFile(target, archive, 'merge');
-
-  expect(await listTitles(target)).toHaveLength(SAMPLE_TITLES.length);
-});
-
-it('keeps a reminder apart from an older task that shares only its title', async () => {
-  const setup = await createSetup({isConnected: false});
-  const {server, source} = setup;
-  server.web.createTask({title: 'Dentist', due_date: '2027-02-01T12:00:00Z'});
-  await source.platform.clock.advanceBy(3_600_000);
-  await createReminder(source, {title: 'Dentist'});
-  const target = await setup.createTarget();
-  await connectTestDevice(target, server);
-
-  await restoreFile(target, await saveBackup(source), 'merge');
-
-  expect(await listTitles(target)).toEqual(['Dentist', 'Dentist', ...SAMPLE_TITLES]);
-});
 
 it('keeps the token and the server address out of the backup', async () => {
   const {source} = await createSetup();

@@ -1,4 +1,4 @@
-import {getOccurrenceKey, type Reminder} from '../../../entities/reminder';
+import {getScheduleKey, type Reminder} from '../../../entities/reminder';
 import {MINUTE_MS} from '../../../shared/time';
 import {getServerIdentity} from './serverLink';
 
@@ -9,21 +9,17 @@ const CLOCK_TOLERANCE_MS = MINUTE_MS;
 type GetKey = (reminder: Reminder) => string | null;
 type CanMatch = (fileReminder: Reminder, phoneReminder: Reminder) => boolean;
 
-/** A repeat's due date moves on, so only its rule counts. */
-function getScheduleKey(reminder: Reminder) {
-  return reminder.repeatRule ?? getOccurrenceKey(reminder);
-}
-
 const getContentKey: GetKey = reminder =>
   JSON.stringify([reminder.title, reminder.notes, getScheduleKey(reminder)]);
 
-/** Each key omits one field, which can have been edited on the server. */
-const PARTIAL_CONTENT_KEYS: readonly GetKey[] = [
-  reminder => JSON.stringify([reminder.title, getScheduleKey(reminder)]),
-  reminder => JSON.stringify([reminder.title, reminder.notes]),
-  reminder =>
-    reminder.notes === '' ? null : JSON.stringify([reminder.notes, getScheduleKey(reminder)]),
-];
+const getKeyWithoutNotes: GetKey = reminder =>
+  JSON.stringify([reminder.title, getScheduleKey(reminder)]);
+
+const getKeyWithoutSchedule: GetKey = ({title, notes}) => JSON.stringify([title, notes]);
+
+/** A schedule alone is shared by unrelated reminders. */
+const getKeyWithoutTitle: GetKey = reminder =>
+  reminder.notes === '' ? null : JSON.stringify([reminder.notes, getScheduleKey(reminder)]);
 
 const isOnlyPhoneLinked: CanMatch = (fileReminder, phoneReminder) =>
   fileReminder.remoteId === null && phoneReminder.remoteId !== null;
@@ -32,6 +28,10 @@ const isTaskCreatedAfterLastEdit: CanMatch = (fileReminder, phoneReminder) =>
   isOnlyPhoneLinked(fileReminder, phoneReminder) &&
   (phoneReminder.remoteCreatedAt ?? 0) >= fileReminder.updatedAt - CLOCK_TOLERANCE_MS;
 
+const canTaskBeRenamed: CanMatch = (fileReminder, phoneReminder) =>
+  isTaskCreatedAfterLastEdit(fileReminder, phoneReminder) &&
+  (phoneReminder.remoteUpdatedAt ?? 0) > (phoneReminder.remoteCreatedAt ?? 0);
+
 /**
  * Returns the phone's version of each file reminder that has one, by the file reminder's id. Two
  * reminders are the same when they share, in this order:
@@ -39,6 +39,7 @@ const isTaskCreatedAfterLastEdit: CanMatch = (fileReminder, phoneReminder) =>
  * 2. the id;
  * 3. the content, when only the phone's is linked: the task was uploaded after the backup;
  * 4. two of title, notes and schedule, when that task is also newer than the file's reminder.
+ *    The title can differ only when the task has been edited since its creation.
  */
 export function matchReminders(
   fileReminders: readonly Reminder[],
@@ -68,6 +69,8 @@ export function matchReminders(
   matchByKey(getServerIdentity);
   matchByKey(({id}) => id);
   matchByKey(getContentKey, isOnlyPhoneLinked);
-  PARTIAL_CONTENT_KEYS.forEach(getKey => matchByKey(getKey, isTaskCreatedAfterLastEdit));
+  matchByKey(getKeyWithoutNotes, isTaskCreatedAfterLastEdit);
+  matchByKey(getKeyWithoutSchedule, isTaskCreatedAfterLastEdit);
+  matchByKey(getKeyWithoutTitle, canTaskBeRenamed);
   return matches;
 }
