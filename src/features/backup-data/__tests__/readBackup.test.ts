@@ -69,6 +69,11 @@ describe.each([
     () => editJson(REMINDER_PAGE, rows => (rows[1].dueLocalDate = '2027-02-30')),
   ],
   [
+    'an early alert that the app does not offer',
+    'damagedBackup',
+    () => editJson(REMINDER_PAGE, rows => (rows[1].earlyAlertMinutes = 2880)),
+  ],
+  [
     'a repeated id',
     'damagedBackup',
     () => editJson(REMINDER_PAGE, rows => (rows[3].id = rows[2].id)),

@@ -1,7 +1,13 @@
 import {z} from 'zod';
 import type {Attachment} from '../../../entities/attachment';
 import type {Completion} from '../../../entities/completion';
-import {repeatRuleSchema, type Reminder} from '../../../entities/reminder';
+import {
+  ALERT_REPEAT_CHOICES_MINUTES,
+  EARLY_ALERT_CHOICES_MINUTES,
+  normalizeRepeatRule,
+  repeatRuleSchema,
+  type Reminder,
+} from '../../../entities/reminder';
 import {settingsSchema, type Settings} from '../../../entities/settings';
 
 /** Raise it when an earlier release would misread a new file, and keep reading the old versions. */
@@ -21,7 +27,6 @@ const timestampSchema = z
   .int()
   .min(Date.parse('0001-01-01T00:00:00Z'))
   .max(Date.parse('9999-12-31T23:59:59Z'));
-const minutesSchema = z.int().positive().nullable();
 const sectionSchema = z.object({rowCount: z.int().min(0), pageCount: z.int().min(0)});
 
 /** The part of the manifest that every format version has. */
@@ -46,10 +51,10 @@ export const reminderSchema: z.ZodType<Reminder> = z.object({
   hasTime: z.boolean(),
   dueLocalDate: z.iso.date().nullable(),
   dueLocalTime: z.iso.time({precision: -1}).nullable(),
-  repeatRule: repeatRuleSchema.nullable(),
+  repeatRule: repeatRuleSchema.transform(normalizeRepeatRule).nullable(),
   alertEnabled: z.boolean(),
-  alertRepeatMinutes: minutesSchema,
-  earlyAlertMinutes: minutesSchema,
+  alertRepeatMinutes: z.literal(ALERT_REPEAT_CHOICES_MINUTES).nullable(),
+  earlyAlertMinutes: z.literal(EARLY_ALERT_CHOICES_MINUTES).nullable(),
   snoozedUntil: timestampSchema.nullable(),
   state: z.enum(['todo', 'done']),
   completedAt: timestampSchema.nullable(),
