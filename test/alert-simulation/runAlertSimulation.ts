@@ -120,7 +120,7 @@ export async function runAlertSimulation(operatingSystem: OperatingSystem, seed:
     if (action === 'done') await recordCompletion(notification.target.reminderId);
   }
 
-  function travel(nextOpenAt: number) {
+  function simulateJourney(nextOpenAt: number) {
     const now = clock.getTimestamp();
     const previousZone = regionalSettingsProvider.getRegionalSettings().timeZone;
     const timeZone = previousZone === HOME_ZONE ? pickItem(TRIP_ZONES) : HOME_ZONE;
@@ -152,7 +152,7 @@ export async function runAlertSimulation(operatingSystem: OperatingSystem, seed:
     // A zone that the app never sees is outside the promise, so there is one journey a day at most.
     if (hasChance(3) && lastJourneyOpenAt !== nextOpenAt) {
       lastJourneyOpenAt = nextOpenAt;
-      travel(nextOpenAt);
+      simulateJourney(nextOpenAt);
     } else if (hasChance(3)) {
       killApp();
       scheduler.reboot();

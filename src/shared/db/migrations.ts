@@ -1,4 +1,4 @@
-import {ALERT_SCHEMA} from './schema/alerts';
+import {ALERT_SCHEMA, WALL_CLOCK_ALERT_SCHEMA} from './schema/alerts';
 import {COMPLETION_SCHEMA} from './schema/completions';
 import {REMINDER_SCHEMA} from './schema/reminders';
 import {SYNC_SCHEMA} from './schema/sync';
@@ -14,4 +14,5 @@ export const MIGRATIONS: readonly Migration[] = [
     version: 1,
     statements: [...REMINDER_SCHEMA, ...COMPLETION_SCHEMA, ...SYNC_SCHEMA, ...ALERT_SCHEMA],
   },
+  {version: 2, statements: WALL_CLOCK_ALERT_SCHEMA},
 ];

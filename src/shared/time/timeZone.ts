@@ -34,10 +34,14 @@ export function toTimestamp({date, time}: LocalDateTime, timeZone: string): numb
   return Math.min(...dateTime.getPossibleOffsets().map(instance => instance.toMillis()));
 }
 
-export function toLocalDateTime(timestamp: number, timeZone: string): LocalDateTime {
-  const offsetMs = resolveZone(timeZone).offset(timestamp) * MINUTE_MS;
-  const isoText = new Date(timestamp + offsetMs).toISOString();
+/** Returns the date and time of `timestamp` in UTC, without an offset lookup. */
+export function toUtcDateTime(timestamp: number): LocalDateTime {
+  const isoText = new Date(timestamp).toISOString();
   return {date: isoText.slice(0, 10), time: isoText.slice(11, 16)};
+}
+
+export function toLocalDateTime(timestamp: number, timeZone: string): LocalDateTime {
+  return toUtcDateTime(timestamp + resolveZone(timeZone).offset(timestamp) * MINUTE_MS);
 }
 
 export function getToday({now, timeZone}: TimeContext): LocalDate {

@@ -5,7 +5,7 @@ import {
   insertReminders,
   type Reminder,
 } from '../../../entities/reminder';
-import {addDays, MINUTE_MS} from '../../../shared/time';
+import {addDays, getDateParts, MINUTE_MS} from '../../../shared/time';
 import {moveReminder} from '../../reschedule-reminder';
 import {
   addReminder,
@@ -43,8 +43,23 @@ function buildOverdueRepeats(count: number) {
   );
 }
 
-async function createSeededDevice(reminders: Reminder[]) {
-  const device = await createPermittedDevice();
+/** Spread over the year, and all ignored since 2025. */
+function buildOverdueBirthdays(count: number) {
+  return Array.from({length: count}, (_, index) => {
+    const date = addDays('2025-01-01', index % 365);
+    const {month, day: dayOfMonth} = getDateParts(date);
+    const timing = {date, time: null, repeatRule: {kind: 'yearly', month, dayOfMonth}};
+    return buildReminder({title: 'Birthday', createdAt: 0, ...buildSchedule(timing, 'UTC')});
+  });
+}
+
+function buildKeepAlertingRepeats(count: number) {
+  const options = {alertRepeatMinutes: 60, earlyAlertMinutes: 1440};
+  return buildOverdueRepeats(count).map(reminder => ({...reminder, ...options}));
+}
+
+async function createSeededDevice(reminders: Reminder[], options = {}) {
+  const device = await createPermittedDevice(options);
   await device.commitChange(transaction => insertReminders(transaction, reminders), 'system');
   await device.session.waitForIdle();
   return device;
@@ -75,17 +90,32 @@ it('touches only the changed triggers when one of 5,000 reminders moves', async 
   ]);
 });
 
-it('reads as many rows for a change among 10,000 reminders as among 2,000', async () => {
-  async function measureChange(count: number) {
-    const device = await createSeededDevice([
-      ...buildOneOffs(count / 2),
-      ...buildOverdueRepeats(count / 2),
-    ]);
-    device.platform.sqlDriver.resetCounters();
-    await addReminder(device, {date: '2027-01-11', time: '09:30'});
-    return device.platform.sqlDriver.getCounters();
-  }
-  expect(await measureChange(10_000)).toEqual(await measureChange(2000));
+async function measureChange(reminders: Reminder[], options = {}) {
+  const device = await createSeededDevice(reminders, options);
+  device.platform.sqlDriver.resetCounters();
+  await addReminder(device, {date: '2029-01-11', time: '09:30'});
+  return device.platform.sqlDriver.getCounters();
+}
+
+it('reads as many rows for a change among 10,000 reminders as among 400', async () => {
+  const buildReminders = count => [...buildOneOffs(count / 2), ...buildOverdueRepeats(count / 2)];
+  expect(await measureChange(buildReminders(10_000))).toEqual(
+    await measureChange(buildReminders(400)),
+  );
+});
+
+it.each([
+  ['ignored yearly repeats', buildOverdueBirthdays, {}],
+  ['repeats with early and repeated alerts', buildKeepAlertingRepeats, {}],
+  [
+    'repeats on a daylight saving day',
+    buildOverdueRepeats,
+    {timestamp: parseUtc('2027-03-28 00:30')},
+  ],
+])('reads no more rows among 4,000 %s than among 400', async (_, buildReminders, options) => {
+  const smallerCounts = await measureChange(buildReminders(400), options);
+  const largerCounts = await measureChange(buildReminders(4000), options);
+  expect(largerCounts.returnedRowCount).toBeLessThanOrEqual(smallerCounts.returnedRowCount);
 });
 
 it('scans no table for a change', async () => {

@@ -11,6 +11,9 @@ import {createWallClockConverter} from '../lib/wallClockConverter';
 
 export const FOLLOW_UPS_PER_OCCURRENCE = 12;
 
+/** The horizon of a search for alerts that has no end. It is past the year 9999. */
+export const MAX_HORIZON = Date.UTC(10_001, 0);
+
 export const ALERT_SOURCE_FIELDS = [
   'id',
   'title',

@@ -22,7 +22,7 @@ export function isRefillNoticeId(id: string): boolean {
 }
 
 /** Merges the series of all reminders, and computes no more occurrences than it returns. */
-function takeNearestAlerts(
+export function takeNearestAlerts(
   reminders: readonly AlertSource[],
   series: AlertSeries,
   count: number,
@@ -45,12 +45,18 @@ function takeNearestAlerts(
   return alerts;
 }
 
-/** Returns the due and snoozed alerts that a plan has room for, and the next one. */
-export function listNearestFirstAlerts(
-  reminders: readonly AlertSource[],
-  context: AlertContext,
-): ReminderAlert[] {
-  return takeNearestAlerts(reminders, 'first', PLAN_CAPACITY + 1, context);
+function hasPriority(firstAlert: ReminderAlert, {now}: AlertContext): boolean {
+  return firstAlert.fireAt <= now + PRIORITY_WINDOW_MS;
+}
+
+/** Returns how many early alerts can rank among the plan's entries and the first omitted alert. */
+export function countEarlyAlerts(firstAlerts: ReminderAlert[], context: AlertContext): number {
+  return PLAN_CAPACITY + 1 - firstAlerts.filter(alert => hasPriority(alert, context)).length;
+}
+
+/** Returns the number of triggers that `rankedCount` first and early alerts leave free. */
+export function countFollowUps(rankedCount: number, triggerCount = MAX_TRIGGER_COUNT): number {
+  return Math.max(0, triggerCount - Math.min(rankedCount, PLAN_CAPACITY));
 }
 
 /** Fires just after the last planned alert, which leaves time to open the app before the next. */
@@ -73,17 +79,16 @@ export function planAlerts(
   // The smallest useful plan is one alert and the refill notice.
   const capacity = Math.max(2, Math.min(PLAN_CAPACITY, triggerCount));
   const firstAlerts = takeNearestAlerts(reminders, 'first', capacity + 1, context);
-  const earlyAlerts = takeNearestAlerts(reminders, 'early', capacity + 1, context);
-  const hasPriority = (alert: ReminderAlert) => alert.fireAt <= context.now + PRIORITY_WINDOW_MS;
-  const rankedAlerts = [
-    ...firstAlerts.filter(hasPriority),
-    ...[...firstAlerts.filter(alert => !hasPriority(alert)), ...earlyAlerts].sort(compareAlerts),
-  ];
+  const earlyCount = countEarlyAlerts(firstAlerts, context);
+  const earlyAlerts = takeNearestAlerts(reminders, 'early', earlyCount, context);
+  const priorityAlerts = firstAlerts.filter(alert => hasPriority(alert, context));
+  const otherAlerts = [...firstAlerts.slice(priorityAlerts.length), ...earlyAlerts];
+  const rankedAlerts = [...priorityAlerts, ...otherAlerts.sort(compareAlerts)];
 
   const isFull = rankedAlerts.length > capacity;
   const planned = isFull ? rankedAlerts.slice(0, capacity - 1) : rankedAlerts;
   const notice = isFull ? buildRefillNotice(planned, rankedAlerts.slice(capacity - 1)) : null;
-  const followUpCount = triggerCount - Math.min(rankedAlerts.length, capacity);
+  const followUpCount = countFollowUps(rankedAlerts.length, triggerCount);
   const followUps = takeNearestAlerts(reminders, 'followUp', followUpCount, context);
 
   if (notice === null) return [...planned, ...followUps].sort(compareAlerts);

@@ -1,7 +1,7 @@
 import {readMetadata, writeMetadata, type Database} from '../../../shared/db';
-import {listAllSources} from '../api/alertSources';
 import type {TriggerLog} from '../api/triggerLog';
 import {createAlertContext, type AlertContext, type ReminderAlert} from './alert';
+import {listPlanSources} from './listPlanSources';
 import {planAlerts} from './planAlerts';
 import {findOpenAlert} from './reminderAlerts';
 
@@ -23,7 +23,10 @@ export async function takeSkippedAlerts(
 
   const deliveredIds = new Set(triggerLog.map(trigger => trigger.id));
   const previousContext = createAlertContext({...context, timeZone: previousZone, deliveredIds});
-  return planAlerts(await listAllSources(database), previousContext)
+  const sources = await database.runTransaction(transaction =>
+    listPlanSources(transaction, previousContext),
+  );
+  return planAlerts(sources, previousContext)
     .flatMap(entry => (entry.kind === 'due' && findOpenAlert(entry.reminder, entry, context)) || [])
     .filter(alert => alert.fireAt <= context.now);
 }
