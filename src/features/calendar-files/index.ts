@@ -1,3 +1,3 @@
-export type {CalendarIssue, CalendarIssueKind} from './model/calendarIssue';
+export type {CalendarIssue} from './model/calendarIssue';
 export * from './model/exportCalendar';
 export * from './model/importCalendar';

@@ -1,5 +1,8 @@
 export {v4 as createUuid} from 'uuid';
 export * from './coalescedTask';
+export * from './groupBy';
+export * from './isSameJson';
 export * from './logError';
 export * from './searchText';
 export * from './splitIntoChunks';
+export * from './sumBytes';

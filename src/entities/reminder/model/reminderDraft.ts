@@ -1,10 +1,11 @@
+import {isSameJson} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
-import type {AlertOptions, Reminder} from './reminder';
+import {DEFAULT_ALERT_OPTIONS, getAlertOptions, type AlertOptions, type Reminder} from './reminder';
 import {repeatRuleSchema} from './repeatRule';
 import {EMPTY_TIMING, getTiming, type Timing} from './schedule';
 
 export const MAX_TITLE_LENGTH = 250;
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_NOTES_LENGTH = 10_000;
 
 /** The fields that a user edits. */
 export interface ReminderDraft extends AlertOptions {
@@ -20,15 +21,12 @@ export const EMPTY_DRAFT: ReminderDraft = {
   title: '',
   notes: '',
   timing: EMPTY_TIMING,
-  alertEnabled: true,
-  alertRepeatMinutes: null,
-  earlyAlertMinutes: null,
+  ...DEFAULT_ALERT_OPTIONS,
 };
 
 export function buildDraft(reminder: Reminder, timeZone: string): ReminderDraft {
-  const {title, notes, alertEnabled, alertRepeatMinutes, earlyAlertMinutes} = reminder;
-  const timing = getTiming(reminder, timeZone);
-  return {title, notes, timing, alertEnabled, alertRepeatMinutes, earlyAlertMinutes};
+  const {title, notes} = reminder;
+  return {title, notes, timing: getTiming(reminder, timeZone), ...getAlertOptions(reminder)};
 }
 
 /** Returns the fields of `draft` that differ from `initialDraft`. */
@@ -37,7 +35,7 @@ export function getDraftChanges(
   draft: ReminderDraft,
 ): Partial<ReminderDraft> {
   const changedFields = (Object.keys(draft) as (keyof ReminderDraft)[]).filter(
-    field => JSON.stringify(draft[field]) !== JSON.stringify(initialDraft[field]),
+    field => !isSameJson(draft[field], initialDraft[field]),
   );
   return Object.fromEntries(changedFields.map(field => [field, draft[field]]));
 }
@@ -49,9 +47,7 @@ export function getDraftChanges(
 export function mergeTiming(initialTiming: Timing, timing: Timing, storedTiming: Timing): Timing {
   if (storedTiming.date === null) return timing;
   const selectPart = <Part extends keyof Timing>(part: Part) =>
-    JSON.stringify(timing[part]) === JSON.stringify(initialTiming[part])
-      ? storedTiming[part]
-      : timing[part];
+    isSameJson(timing[part], initialTiming[part]) ? storedTiming[part] : timing[part];
   return {date: selectPart('date'), time: selectPart('time'), repeatRule: selectPart('repeatRule')};
 }
 

@@ -41,6 +41,17 @@ export function computeDueAt(date: LocalDate, time: LocalTime | null, timeZone: 
   return time === null ? getEndOfDay(date, timeZone) : toTimestamp({date, time}, timeZone);
 }
 
+/** Returns `computeDueAt` for one zone. It converts each wall-clock value once, for bulk use. */
+export function createDueAtCalculator(timeZone: string) {
+  const dueAtByWallClock = new Map<string, number>();
+  return (date: LocalDate, time: LocalTime | null): number => {
+    const wallClock = `${date} ${time}`;
+    const dueAt = dueAtByWallClock.get(wallClock) ?? computeDueAt(date, time, timeZone);
+    dueAtByWallClock.set(wallClock, dueAt);
+    return dueAt;
+  };
+}
+
 export function buildSchedule({date, time, repeatRule}: Timing, timeZone: string): Schedule {
   if (date === null) {
     return {dueAt: null, hasTime: false, dueLocalDate: null, dueLocalTime: null, repeatRule: null};

@@ -101,7 +101,7 @@ export function releaseCompletions(changes: PendingChanges, now: number): Pendin
   return releaseCompletions({...releasedChanges, heldCompletions}, now);
 }
 
-function undoCompletion(changes: PendingChanges, completionId: string, now: number) {
+function removeCompletion(changes: PendingChanges, completionId: string, now: number) {
   const heldCompletions = changes.heldCompletions.filter(
     completion => completion.completionId !== completionId,
   );
@@ -130,7 +130,7 @@ export function addLocalChange(
       return releaseCompletions({...keptChanges, heldCompletions}, now);
     }
     case 'undoComplete':
-      return undoCompletion(changes, change.completionId, now);
+      return removeCompletion(changes, change.completionId, now);
     case 'delete':
       return {...changes, deletedAt: now};
   }

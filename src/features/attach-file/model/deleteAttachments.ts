@@ -7,6 +7,7 @@ import {
   selectAttachments,
   type DraftAttachment,
 } from '../../../entities/attachment';
+import {sumBytes} from '../../../shared/lib';
 import type {AppServices} from '../../../shared/services';
 
 /** Attachments never reach the server, so the change needs no sync. */
@@ -40,9 +41,8 @@ export async function deleteOrphanFiles({database, platform}: AppServices): Prom
   if (files.length === 0) return;
 
   // An orphan is rare, so the paths are read only when the directory differs from the rows.
-  const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
   const totals = await readAttachmentTotals(database);
-  if (totals?.fileCount === files.length && totals.sizeBytes === sizeBytes) return;
+  if (totals?.fileCount === files.length && totals.sizeBytes === sumBytes(files)) return;
 
   const referencedPaths = new Set(await listAttachmentPaths(database));
   const orphans = files

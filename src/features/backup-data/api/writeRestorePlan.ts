@@ -1,24 +1,28 @@
 import {insertAttachments} from '../../../entities/attachment';
 import {insertCompletions} from '../../../entities/completion';
 import {insertInPages, reportProgress, type TransferOptions} from '../../../entities/data-transfer';
-import {encodeReminderRow, insertReminders, type Reminder} from '../../../entities/reminder';
+import {
+  encodeReminderRow,
+  insertReminders,
+  type AlertOptions,
+  type Reminder,
+} from '../../../entities/reminder';
 import {enqueueRestoredReminders} from '../../../entities/sync-operation';
 import {executeForIds, type SqlExecutor} from '../../../shared/db';
+import {groupBy} from '../../../shared/lib';
 import type {RestorePlan} from '../lib/planRestore';
+
+/** The values are validated integers or null, so they need no parameters. */
+function buildAssignments(options: AlertOptions): string {
+  return Object.entries(encodeReminderRow(options))
+    .map(([column, value]) => `${column} = ${value}`)
+    .join(', ');
+}
 
 /** Runs one statement for each distinct combination of options, of which there are few. */
 async function writeAlertUpdates(transaction: SqlExecutor, updates: RestorePlan['alertUpdates']) {
-  const idsByAssignments = new Map<string, string[]>();
-  for (const {reminderId, options} of updates) {
-    // The values are validated integers or null.
-    const assignments = Object.entries(encodeReminderRow(options))
-      .map(([column, value]) => `${column} = ${value}`)
-      .join(', ');
-    const ids = idsByAssignments.get(assignments) ?? [];
-    ids.push(reminderId);
-    idsByAssignments.set(assignments, ids);
-  }
-  for (const [assignments, ids] of idsByAssignments) {
+  for (const [assignments, group] of groupBy(updates, ({options}) => buildAssignments(options))) {
+    const ids = group.map(({reminderId}) => reminderId);
     await executeForIds(transaction, `UPDATE reminders SET ${assignments} WHERE id`, ids);
   }
 }

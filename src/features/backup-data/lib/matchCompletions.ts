@@ -1,4 +1,5 @@
 import type {Completion} from '../../../entities/completion';
+import {groupBy} from '../../../shared/lib';
 import {MINUTE_MS} from '../../../shared/time';
 
 /** A phone in another zone gives a date-only occurrence another `dueAt`, but the same minute done. */
@@ -18,12 +19,10 @@ export function filterNewCompletions(
   const fileIds = new Set(fileCompletions.map(({id}) => id));
   const phoneIds = new Set(phoneCompletions.map(({id}) => id));
   const unpairedIds = new Set([...phoneIds].filter(id => !fileIds.has(id)));
-  const phoneIdsByKey = new Map<string, string[]>();
-  for (const completion of phoneCompletions.filter(({id}) => unpairedIds.has(id))) {
-    for (const key of listOccurrenceKeys(completion)) {
-      phoneIdsByKey.set(key, [...(phoneIdsByKey.get(key) ?? []), completion.id]);
-    }
-  }
+  const keyedIds = phoneCompletions
+    .filter(({id}) => unpairedIds.has(id))
+    .flatMap(completion => listOccurrenceKeys(completion).map(key => ({key, id: completion.id})));
+  const phoneIdsByKey = groupBy(keyedIds, ({key}) => key);
 
   // Latest first: of an undated reminder's completions, a pull knows only the latest.
   const candidates = fileCompletions.filter(({id}) => !phoneIds.has(id));
@@ -31,7 +30,7 @@ export function filterNewCompletions(
   for (const completion of candidates.reverse()) {
     const pairedId = listOccurrenceKeys(completion)
       .flatMap(key => phoneIdsByKey.get(key) ?? [])
-      .find(id => unpairedIds.has(id));
+      .find(({id}) => unpairedIds.has(id))?.id;
     if (pairedId === undefined) newCompletions.push(completion);
     else unpairedIds.delete(pairedId);
   }

@@ -1,4 +1,5 @@
 import {getScheduleKey, type Reminder} from '../../../entities/reminder';
+import {groupBy} from '../../../shared/lib';
 import {MINUTE_MS} from '../../../shared/time';
 import {getServerIdentity} from './serverLink';
 
@@ -49,13 +50,9 @@ export function matchReminders(
   const matchedPhoneIds = new Set<string>();
 
   function matchByKey(getKey: GetKey, canMatch: CanMatch = () => true): void {
-    const candidatesByKey = new Map<string | null, Reminder[]>();
-    for (const reminder of phoneReminders.filter(({id}) => !matchedPhoneIds.has(id))) {
-      const key = getKey(reminder);
-      const candidates = candidatesByKey.get(key) ?? [];
-      candidates.push(reminder);
-      if (key !== null) candidatesByKey.set(key, candidates);
-    }
+    const unmatchedReminders = phoneReminders.filter(({id}) => !matchedPhoneIds.has(id));
+    const candidatesByKey = groupBy(unmatchedReminders, getKey);
+    candidatesByKey.delete(null);
     for (const reminder of fileReminders.filter(({id}) => !matches.has(id))) {
       const candidates = candidatesByKey.get(getKey(reminder)) ?? [];
       const match = candidates.find(candidate => canMatch(reminder, candidate));

@@ -1,6 +1,12 @@
 import type {Attachment} from '../../../entities/attachment';
 import type {Completion} from '../../../entities/completion';
-import {EMPTY_DRAFT, type AlertOptions, type Reminder} from '../../../entities/reminder';
+import {
+  DEFAULT_ALERT_OPTIONS,
+  getAlertOptions,
+  type AlertOptions,
+  type Reminder,
+} from '../../../entities/reminder';
+import {isSameJson} from '../../../shared/lib';
 import type {BackupRows} from '../model/backupFormat';
 import {filterNewCompletions} from './matchCompletions';
 import {matchReminders} from './matchReminders';
@@ -14,7 +20,7 @@ export interface RestorePlan {
   deletedReminderIds: string[];
   reminders: Reminder[];
   completions: Completion[];
-  /** The phone's own rows that the deletion removes. Their files are in place. */
+  /** The phone's own rows that the deletion removes. Their files stay. */
   keptAttachments: Attachment[];
   /** The file's rows. Their files are still in the extraction directory. */
   newAttachments: Attachment[];
@@ -37,13 +43,8 @@ export function planReplace(file: BackupRows, phoneReminders: Reminder[]): Resto
   };
 }
 
-function getAlertOptions(source: AlertOptions): AlertOptions {
-  const {alertEnabled, alertRepeatMinutes, earlyAlertMinutes} = source;
-  return {alertEnabled, alertRepeatMinutes, earlyAlertMinutes};
-}
-
 function hasDefaultAlertOptions(reminder: Reminder): boolean {
-  return JSON.stringify(getAlertOptions(reminder)) === JSON.stringify(getAlertOptions(EMPTY_DRAFT));
+  return isSameJson(getAlertOptions(reminder), DEFAULT_ALERT_OPTIONS);
 }
 
 /** A pulled task has default alert options, because sync carries none. */

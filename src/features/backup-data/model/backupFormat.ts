@@ -9,6 +9,7 @@ import {
   type Reminder,
 } from '../../../entities/reminder';
 import {settingsSchema, type Settings} from '../../../entities/settings';
+import {sumBytes} from '../../../shared/lib';
 
 /** Raise it when an earlier release would misread a new file, and keep reading the old versions. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -111,10 +112,6 @@ export interface DataSummary {
   completionCount: number;
   attachmentCount: number;
   attachmentBytes: number;
-}
-
-export function sumBytes(files: readonly {sizeBytes: number}[]): number {
-  return files.reduce((total, {sizeBytes}) => total + sizeBytes, 0);
 }
 
 export function summarizeBackup({reminders, completions, attachments}: BackupRows): DataSummary {

@@ -13,7 +13,7 @@ import {
 import {selectReminders} from '../../../entities/reminder';
 import {readSettings} from '../../../entities/settings';
 import type {SqlExecutor} from '../../../shared/db';
-import {logError, splitIntoChunks} from '../../../shared/lib';
+import {logError, splitIntoChunks, sumBytes} from '../../../shared/lib';
 import type {FileStore, StoragePath} from '../../../shared/platform';
 import type {AppServices} from '../../../shared/services';
 import {getToday} from '../../../shared/time';
@@ -25,7 +25,6 @@ import {
   getPagePath,
   MANIFEST_FILE_NAME,
   MANIFEST_PAGE_DIRECTORY,
-  sumBytes,
   type Manifest,
   type SectionName,
 } from './backupFormat';
@@ -160,7 +159,7 @@ export function createBackup(
       signal: options.signal,
       onProgress: fraction => options.onProgress?.({stage: 'compressing', fraction}),
     });
-    // Makes room for the saved copy.
+    // Frees disk space for the saved copy.
     await fileStore.deletePath(contentDirectory);
     const sizeBytes = (await fileStore.getFileSize(archivePath)) ?? 0;
     reportProgress(options, 'saving', 1);

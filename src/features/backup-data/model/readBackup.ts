@@ -7,6 +7,7 @@ import {
   TransferRefusalError,
   type TransferOptions,
 } from '../../../entities/data-transfer';
+import {sumBytes} from '../../../shared/lib';
 import type {AppPlatform, ExtractOptions, FileStore, StoragePath} from '../../../shared/platform';
 import {assertInsideArchive, resolveEntryPath} from '../lib/archivePaths';
 import {assertWithinLimits} from '../lib/backupLimits';
@@ -21,7 +22,6 @@ import {
   manifestSchema,
   manifestVersionSchema,
   reminderSchema,
-  sumBytes,
   type BackupContent,
   type BackupRows,
   type Manifest,

@@ -6,7 +6,7 @@ import {
 } from '../../../entities/attachment';
 import {selectCompletions} from '../../../entities/completion';
 import {reportProgress, selectAllRows, type TransferOptions} from '../../../entities/data-transfer';
-import {computeDueAt, selectReminders, type Reminder} from '../../../entities/reminder';
+import {createDueAtCalculator, selectReminders, type Reminder} from '../../../entities/reminder';
 import {commitWithSettings} from '../../../entities/settings';
 import type {SqlExecutor} from '../../../shared/db';
 import {createUuid} from '../../../shared/lib';
@@ -28,14 +28,11 @@ export interface RestoreResult {
 }
 
 /** Gives date-only and repeating reminders their `dueAt` in `timeZone`. */
-function applyTimeZone(reminders: Reminder[], timeZone: string): Reminder[] {
-  const dueAtByWallClock = new Map<string, number>();
+function convertDueTimes(reminders: Reminder[], timeZone: string): Reminder[] {
+  const calculateDueAt = createDueAtCalculator(timeZone);
   return reminders.map(reminder => {
     const {dueLocalDate: date, dueLocalTime: time} = reminder;
-    if (date === null) return reminder;
-    const dueAt = dueAtByWallClock.get(`${date} ${time}`) ?? computeDueAt(date, time, timeZone);
-    dueAtByWallClock.set(`${date} ${time}`, dueAt);
-    return {...reminder, dueAt};
+    return date === null ? reminder : {...reminder, dueAt: calculateDueAt(date, time)};
   });
 }
 
@@ -90,7 +87,7 @@ export async function restoreBackup(
 
   async function writeBackup(transaction: SqlExecutor) {
     const {now, timeZone} = services.getTimeContext();
-    const file = {...backup, reminders: applyTimeZone(backup.reminders, timeZone)};
+    const file = {...backup, reminders: convertDueTimes(backup.reminders, timeZone)};
     const {plan, obsoleteFiles} = await preparePlan(transaction, file, mode);
     await moveAttachmentFiles(fileStore, plan.newAttachments, movedFiles, options);
     await writeRestorePlan(transaction, {...plan, newAttachments: movedFiles}, now, options);

@@ -1,5 +1,6 @@
 import {
   ALERT_REPEAT_CHOICES_MINUTES,
+  DEFAULT_ALERT_OPTIONS,
   EARLY_ALERT_CHOICES_MINUTES,
   type AlertOptions,
 } from '../../../entities/reminder';
@@ -57,9 +58,8 @@ export function decodeAlarms(
   context: TodoContext,
 ): AlertOptions {
   const options: AlertOptions = {
+    ...DEFAULT_ALERT_OPTIONS,
     alertEnabled: getText(todo, 'x-bitbell-alert') !== 'OFF',
-    alertRepeatMinutes: null,
-    earlyAlertMinutes: null,
   };
   const start = readTime(findProperty(todo, 'dtstart'));
   const alertOffset = getAlertOffsetMinutes(due?.time !== null, context.settings.defaultAlertTime);

@@ -21,7 +21,7 @@ export interface DecodedTodo {
   issueKinds: Set<CalendarIssueKind>;
 }
 
-/** STATUS decides when it is present: some apps leave the other two behind on a reopened to-do. */
+/** STATUS decides when it is present: some apps keep the other two on a reopened to-do. */
 export function getTodoStatus(todo: CalendarComponent): 'open' | 'completed' | 'cancelled' {
   const status = getText(todo, 'status');
   if (status === 'CANCELLED') return 'cancelled';

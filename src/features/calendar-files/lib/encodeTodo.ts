@@ -21,7 +21,7 @@ function buildUtcTime(name: string, timestamp: number): CalendarProperty {
   return [name, {}, 'date-time', `${new Date(timestamp).toISOString().slice(0, 19)}Z`];
 }
 
-function formatMinutes(minutes: number): string {
+function formatCalendarDuration(minutes: number): string {
   return ICAL.Duration.fromSeconds(minutes * 60).toString();
 }
 
@@ -62,10 +62,10 @@ function buildAlarm(title: string, offsetMinutes: number, repeatMinutes: number 
   const properties: CalendarProperty[] = [
     buildText('action', 'DISPLAY'),
     buildText('description', title),
-    ['trigger', {related: 'END'}, 'duration', formatMinutes(offsetMinutes)],
+    ['trigger', {related: 'END'}, 'duration', formatCalendarDuration(offsetMinutes)],
   ];
   if (repeatMinutes !== null) {
-    properties.push(['duration', {}, 'duration', formatMinutes(repeatMinutes)]);
+    properties.push(['duration', {}, 'duration', formatCalendarDuration(repeatMinutes)]);
     properties.push(['repeat', {}, 'integer', ALARM_REPEAT_COUNT]);
   }
   return ['valarm', properties, []] satisfies CalendarComponent;

@@ -90,7 +90,7 @@ export function importCalendar(
   return services.commitChange(async transaction => {
     // A sync can have added reminders since the preview.
     const todos = await filterNewTodos(transaction, preview.newTodos);
-    // A deleted reminder leaves its completions behind.
+    // The completions of a deleted reminder remain.
     const completionIds = await selectIds(transaction, 'completions');
 
     async function insertPage(page: DecodedTodo[]) {

@@ -18,7 +18,7 @@ import {
 } from '../../../entities/reminder';
 import {readSettings} from '../../../entities/settings';
 import {enqueueLocalChange} from '../../../entities/sync-operation';
-import {createUuid} from '../../../shared/lib';
+import {createUuid, isSameJson} from '../../../shared/lib';
 import type {AppServices} from '../../../shared/services';
 
 export interface CompletionRequest {
@@ -89,7 +89,7 @@ function getRestoredFields(reminder: Reminder, result: CompletionResult): Partia
     isRepeating(reminder) &&
     reminder.dueLocalDate >= nextSchedule.dueLocalDate &&
     reminder.dueLocalTime === nextSchedule.dueLocalTime &&
-    JSON.stringify(reminder.repeatRule) === JSON.stringify(nextSchedule.repeatRule);
+    isSameJson(reminder.repeatRule, nextSchedule.repeatRule);
   return isStillAdvanced ? {...fields, ...getSchedule(previousReminder)} : {};
 }
 

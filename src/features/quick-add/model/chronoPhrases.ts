@@ -15,7 +15,7 @@ const MONTH_FIRST_PARSER = new Chrono({parsers: casual.parsers, refiners: []});
 const DAY_FIRST_PARSER = new Chrono({parsers: GB.parsers, refiners: []});
 
 const NOON_MS = 12 * HOUR_MS;
-const MAX_YEAR = 2999;
+const MAX_OFFSET_YEAR = 2999;
 /** chrono-node also reads "for 20 min" and "3 days" as offsets, which in a title are durations. */
 const FUTURE_OFFSET =
   /^(?:in (?!a second)|within|next (?:month|year)$|(?:the )?day after)|(?:from now|later)$/i;
@@ -32,19 +32,19 @@ function writesMonthFirst(languageTag: string): boolean {
 
 /** Reads components, never `date()`, because Hermes' Date can have a stale zone. */
 function readComponents({start}: ParsedResult) {
-  const read = (name: Parameters<typeof start.get>[0]) => start.get(name) ?? 0;
+  const readValue = (name: Parameters<typeof start.get>[0]) => start.get(name) ?? 0;
   return {
-    year: read('year'),
-    month: read('month'),
-    day: read('day'),
-    hour: read('hour'),
-    minute: read('minute'),
+    year: readValue('year'),
+    month: readValue('month'),
+    day: readValue('day'),
+    hour: readValue('hour'),
+    minute: readValue('minute'),
   };
 }
 
 function parseOffset(result: ParsedResult, context: ParseContext): PhraseMeaning | null {
   const {hour, minute, ...dateParts} = readComponents(result);
-  if (!FUTURE_OFFSET.test(result.text) || !(dateParts.year <= MAX_YEAR)) return null;
+  if (!FUTURE_OFFSET.test(result.text) || !(dateParts.year <= MAX_OFFSET_YEAR)) return null;
   if (!result.start.isCertain('hour')) {
     return {date: {type: 'date', date: buildLocalDate(dateParts)}};
   }

@@ -55,7 +55,7 @@ function includeConnector(text: string, phrase: Phrase, previous: Phrase | undef
   // "the" belongs to "the 5th of May", but not to "the Sunday papers".
   const takesArticle = /^(?:\d+(?:st|nd|rd|th)|end of)/i.test(text.slice(phrase.start));
   if (/the $/i.test(connector) && !takesArticle) return phrase;
-  // "on 3/4" is a date wherever it stands.
+  // "on 3/4" is a date in any position.
   const isDate = phrase.date?.type === 'dayOfYear' && connector !== '';
   return {...phrase, start: phrase.start - connector.length, ...(isDate && {positions: undefined})};
 }

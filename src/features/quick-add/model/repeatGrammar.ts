@@ -84,7 +84,7 @@ function parseWeekdayRange([firstName = '', lastName = '']: string[]): PhraseMea
   return {repeat: {kind: 'weekly', weekdays}};
 }
 
-/** Where two rules match at one place, the longer match wins, and then the earlier rule. */
+/** Where two rules match at one index, the longer match wins, and then the earlier rule. */
 export const REPEAT_RULES: readonly GrammarRule[] = [
   {
     pattern: '(daily|weekly|monthly)(?= (?:until|till|for \\d+) )',

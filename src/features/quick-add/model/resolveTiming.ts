@@ -53,10 +53,10 @@ function resolveTime(
   context: ParseContext,
 ): LocalTime | null {
   const currentTime = toLocalDateTime(context.now, context.timeZone).time;
-  const isToday = date?.type === 'date' && date.date === context.today;
+  const isDueToday = date?.type === 'date' && date.date === context.today;
   if (time === undefined) {
     if (period === undefined) return null;
-    if (!isToday || TIME_BY_PERIOD[period] > currentTime) return TIME_BY_PERIOD[period];
+    if (!isDueToday || TIME_BY_PERIOD[period] > currentTime) return TIME_BY_PERIOD[period];
     // "Tonight", typed at 21:10, is the next full hour.
     const nextHour = Number(currentTime.slice(0, 2)) + 1;
     return nextHour < 24 ? formatLocalTime(nextHour, 0) : '23:59';
@@ -66,7 +66,7 @@ function resolveTime(
   if (hour === 12 && time.isAmbiguous && period === 'night') return '23:59';
   const localTime = formatLocalTime(hour, time.minute);
   const is24HourTime = context.uses24HourClock && time.hasMinutes;
-  const isNextInstance = !period && !repeat && (isToday || !date);
+  const isNextInstance = !period && !repeat && (isDueToday || !date);
   const canMoveToEvening = time.isAmbiguous && hour < 12 && !is24HourTime && isNextInstance;
   const eveningTime = formatLocalTime(hour + 12, time.minute);
   // "At 8", typed in the afternoon, is this evening.

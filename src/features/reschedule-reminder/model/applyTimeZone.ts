@@ -1,6 +1,6 @@
-import {computeDueAt, readDueTimeZone, writeDueTimeZone} from '../../../entities/reminder';
-import {buildPlaceholders, MAX_SQL_PARAMETERS, type SqlExecutor} from '../../../shared/db';
-import {splitIntoChunks} from '../../../shared/lib';
+import {createDueAtCalculator, readDueTimeZone, writeDueTimeZone} from '../../../entities/reminder';
+import {executeForIds, type SqlExecutor} from '../../../shared/db';
+import {groupBy} from '../../../shared/lib';
 import type {AppServices} from '../../../shared/services';
 
 interface WallClockRow {
@@ -10,34 +10,22 @@ interface WallClockRow {
   time: string | null;
 }
 
-/** Groups the ids by the change of their `due_at`. A zone change gives very few distinct values. */
-function groupIdsByShift(rows: WallClockRow[], timeZone: string): Map<number, string[]> {
-  const dueAtByWallClock = new Map<string, number>();
-  const idsByShiftMs = new Map<number, string[]>();
-  for (const {id, dueAt, date, time} of rows) {
-    const wallClock = `${date} ${time}`;
-    const newDueAt = dueAtByWallClock.get(wallClock) ?? computeDueAt(date, time, timeZone);
-    dueAtByWallClock.set(wallClock, newDueAt);
-    if (newDueAt === dueAt) continue;
-    const ids = idsByShiftMs.get(newDueAt - dueAt) ?? [];
-    ids.push(id);
-    idsByShiftMs.set(newDueAt - dueAt, ids);
-  }
-  return idsByShiftMs;
-}
-
 async function recomputeDueTimes(transaction: SqlExecutor, timeZone: string): Promise<void> {
   const rows = await transaction.query<WallClockRow>(
     `SELECT id, due_at AS dueAt, due_local_date AS date, due_local_time AS time
      FROM reminders WHERE due_local_date IS NOT NULL`,
   );
-  for (const [shiftMs, ids] of groupIdsByShift(rows, timeZone)) {
-    for (const chunk of splitIntoChunks(ids, MAX_SQL_PARAMETERS - 1)) {
-      await transaction.execute(
-        `UPDATE reminders SET due_at = due_at + ? WHERE id IN (${buildPlaceholders(chunk.length)})`,
-        [shiftMs, ...chunk],
-      );
-    }
+  const calculateDueAt = createDueAtCalculator(timeZone);
+  // A zone change shifts `due_at` by very few distinct amounts.
+  const rowsByShiftMs = groupBy(rows, ({dueAt, date, time}) => calculateDueAt(date, time) - dueAt);
+  rowsByShiftMs.delete(0);
+  for (const [shiftMs, shiftedRows] of rowsByShiftMs) {
+    const ids = shiftedRows.map(({id}) => id);
+    await executeForIds(
+      transaction,
+      `UPDATE reminders SET due_at = due_at + ${shiftMs} WHERE id`,
+      ids,
+    );
   }
 }
 

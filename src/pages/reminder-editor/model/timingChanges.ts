@@ -1,4 +1,5 @@
 import {getNextRuleDate, type RepeatRule, type Timing} from '../../../entities/reminder';
+import {isSameJson} from '../../../shared/lib';
 import {
   getDateParts,
   getNextDateOfTime,
@@ -37,8 +38,7 @@ export function changeDate(timing: Timing, date: LocalDate | null, today: LocalD
   if (date === null) return {date, time: null, repeatRule};
   if (repeatRule === null || date === timing.date) return {...timing, date};
   const previousDefault = buildDefaultRule(repeatRule.kind, timing.date ?? today);
-  const followsDate =
-    repeatRule.kind === 'yearly' || JSON.stringify(repeatRule) === JSON.stringify(previousDefault);
+  const followsDate = repeatRule.kind === 'yearly' || isSameJson(repeatRule, previousDefault);
   return {
     ...timing,
     date,

@@ -1,0 +1,3 @@
+export function sumBytes(files: readonly {sizeBytes: number}[]): number {
+  return files.reduce((total, {sizeBytes}) => total + sizeBytes, 0);
+}
