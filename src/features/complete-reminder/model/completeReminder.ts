@@ -83,7 +83,13 @@ function getRestoredFields(reminder: Reminder, result: CompletionResult): Partia
   const updatedAt =
     reminder.updatedAt === completion.completedAt ? previousReminder.updatedAt : undefined;
   const fields = {completedAt, completedOnTime, snoozedUntil, updatedAt};
-  if (nextSchedule === null) return reminder.state === 'done' ? {...fields, state: 'todo'} : {};
+  if (nextSchedule === null) {
+    if (reminder.state === 'done') return {...fields, state: 'todo'};
+    // A deletion that is undone later reads from `completedAt` that the reminder is active again.
+    const isDeletedWhileDone =
+      reminder.state === 'deleted' && reminder.completedAt === completion.completedAt;
+    return isDeletedWhileDone ? fields : {};
+  }
 
   const isStillAdvanced =
     isRepeating(reminder) &&

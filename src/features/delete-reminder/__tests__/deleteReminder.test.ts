@@ -1,3 +1,4 @@
+import {undoCompletion} from '../../complete-reminder';
 import {deleteReminder, undoDeletion} from '..';
 import {createTestDevice, restartTestDevice} from '../../../../test/createTestDevice';
 import {
@@ -49,6 +50,18 @@ it('gives each deletion its own undo window', async () => {
   await device.platform.clock.advanceBy(3000);
 
   expect(await undoDeletion(device, second)).toBe(true);
+});
+
+it('restores an active reminder when its Done was undone while it was deleted', async () => {
+  const device = await createTestDevice();
+  const reminder = await createTimedReminder(device, {date: '2027-01-12'});
+  const completionResult = await completeOccurrence(device, reminder);
+  const previousReminder = await deleteReminder(device, reminder.id);
+
+  await undoCompletion(device, completionResult);
+  await undoDeletion(device, previousReminder);
+
+  expect(await findReminder(device.database, reminder.id)).toEqual(reminder);
 });
 
 it('finishes a deletion on the start after a kill inside the undo window', async () => {

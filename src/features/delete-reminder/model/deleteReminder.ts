@@ -37,12 +37,14 @@ export async function deleteReminder(
 
 /** Restores the reminder unchanged. Returns false when its deletion has already been finished. */
 export function undoDeletion(services: AppServices, previousReminder: Reminder): Promise<boolean> {
-  const {id, state} = previousReminder;
+  const {id} = previousReminder;
   return services.commitChange(async transaction => {
     const reminder = await findReminder(transaction, id);
     if (reminder === null || reminder.undoExpiresAt === null) return false;
     const {now} = services.getTimeContext();
     await enqueueLocalChange(transaction, id, {kind: 'undoDelete'}, now);
+    const isCompletionUndone = reminder.completedAt !== previousReminder.completedAt;
+    const state = isCompletionUndone ? 'todo' : previousReminder.state;
     await updateReminderFields(transaction, id, {state, undoExpiresAt: null});
     return true;
   });
