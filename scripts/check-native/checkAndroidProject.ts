@@ -11,6 +11,7 @@ import {
 } from './projectFiles';
 
 export const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/bitbell';
 
 /** The permissions that PRIVACY.md lists. */
 const EXPECTED_PERMISSIONS = [
@@ -67,7 +68,7 @@ function checkManifest(projectRoot: string): string[] {
   const exactAlarms = permissions.find(({name}) => name === 'SCHEDULE_EXACT_ALARM');
   const application = readXml(manifestPath).getElementsByTagName('application').item(0);
   const missingClasses = findCaptures(readText(manifestPath), /android:name="\.(\w+)"/g).filter(
-    name => !fs.existsSync(path.join(manifestPath, '../java/app/bitbell', `${name}.kt`)),
+    name => !fs.existsSync(path.join(projectRoot, KOTLIN_DIRECTORY, `${name}.kt`)),
   );
 
   return listViolations([
@@ -90,7 +91,8 @@ function checkManifest(projectRoot: string): string[] {
 
 function checkBuildConfiguration(projectRoot: string): string[] {
   const gradle = readText(projectRoot, 'android/app/build.gradle');
-  const activity = readText(projectRoot, 'android/app/src/main/java/app/bitbell/MainActivity.kt');
+  const activity = readText(projectRoot, KOTLIN_DIRECTORY, 'MainActivity.kt');
+  const application = readText(projectRoot, KOTLIN_DIRECTORY, 'MainApplication.kt');
   const {name} = readJson<{name: string}>(projectRoot, 'app.json');
   const releaseSigning = /release \{\s*signingConfig signingConfigs\.(\w+)/.exec(gradle)?.[1];
 
@@ -101,6 +103,10 @@ function checkBuildConfiguration(projectRoot: string): string[] {
       `The release build type uses signingConfigs.${releaseSigning}, expected signingConfigs.release`,
     ],
     [activity.includes(`"${name}"`), `MainActivity does not start the component ${name}`],
+    [
+      application.includes('applyHttpClientPolicy('),
+      'MainApplication does not call applyHttpClientPolicy',
+    ],
   ]);
 }
 

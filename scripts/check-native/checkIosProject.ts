@@ -9,6 +9,8 @@ const USAGE_DESCRIPTION_KEYS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
+const REQUEST_HANDLER_CLASS = 'NonRedirectingRequestHandler';
+
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;
 
@@ -60,6 +62,23 @@ function checkInfoPlist(projectRoot: string): string[] {
   ]);
 }
 
+/** React Native skips a handler that it cannot find, and then follows redirects. */
+function checkRequestHandler(projectRoot: string): string[] {
+  const swift = readText(projectRoot, 'ios/Bitbell/AppDelegate.swift');
+  const {sourceNames} = readXcodeProject(projectRoot);
+
+  return listViolations([
+    [
+      sourceNames.includes(`${REQUEST_HANDLER_CLASS}.m`),
+      `${REQUEST_HANDLER_CLASS}.m is not compiled`,
+    ],
+    [
+      swift.includes(`"${REQUEST_HANDLER_CLASS}"`) && swift.includes('= AppDependencyProvider()'),
+      `AppDelegate does not register ${REQUEST_HANDLER_CLASS}`,
+    ],
+  ]);
+}
+
 function checkAssetCatalog(projectRoot: string): string[] {
   const catalog = path.join(projectRoot, 'ios/Bitbell/Images.xcassets');
   const storyboard = readText(projectRoot, 'ios/Bitbell/LaunchScreen.storyboard');
@@ -88,7 +107,7 @@ function checkAssetCatalog(projectRoot: string): string[] {
 export function checkIosProject(projectRoot: string): string[] {
   const xmlPattern = /\.(plist|xcprivacy|entitlements|storyboard|svg)$/;
   listFiles(path.join(projectRoot, 'ios/Bitbell'), xmlPattern).forEach(readXml);
-  return [checkXcodeProject, checkInfoPlist, checkAssetCatalog].flatMap(check =>
-    check(projectRoot),
+  return [checkXcodeProject, checkInfoPlist, checkRequestHandler, checkAssetCatalog].flatMap(
+    check => check(projectRoot),
   );
 }

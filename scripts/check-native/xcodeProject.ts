@@ -19,6 +19,8 @@ export interface XcodeProject {
   filePaths: string[];
   /** The names of the files that are copied into the app bundle. */
   resourceNames: string[];
+  /** The names of the files that are compiled. */
+  sourceNames: string[];
   /** The settings of each configuration of the app target. */
   targetSettings: NonNullable<XcodeObject['buildSettings']>[];
 }
@@ -44,12 +46,18 @@ export function readXcodeProject(projectRoot: string): XcodeProject {
   }
 
   const allObjects = Object.values(objects);
+
+  function listPhaseFileNames(phaseType: string): string[] {
+    return allObjects
+      .flatMap(({isa, files = []}) => (isa === phaseType ? files : []))
+      .map(id => path.basename(getObject(getObject(id).fileRef).path ?? ''));
+  }
+
   const mainGroup = getObject(getObject(rootObject).mainGroup);
   return {
     filePaths: listFilePaths(mainGroup, path.join(projectRoot, 'ios')),
-    resourceNames: allObjects
-      .flatMap(({isa, files = []}) => (isa === 'PBXResourcesBuildPhase' ? files : []))
-      .map(id => path.basename(getObject(getObject(id).fileRef).path ?? '')),
+    resourceNames: listPhaseFileNames('PBXResourcesBuildPhase'),
+    sourceNames: listPhaseFileNames('PBXSourcesBuildPhase'),
     targetSettings: allObjects.flatMap(({buildSettings}) =>
       buildSettings?.INFOPLIST_FILE ? [buildSettings] : [],
     ),

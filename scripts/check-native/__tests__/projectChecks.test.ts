@@ -18,6 +18,8 @@ const COPIED_PATHS = [
   'src/app/native/notifications',
 ];
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const MAIN_APPLICATION = 'android/app/src/main/java/app/bitbell/MainApplication.kt';
+const APP_DELEGATE = 'ios/Bitbell/AppDelegate.swift';
 const INFO_PLIST = 'ios/Bitbell/Info.plist';
 const PBXPROJ = 'ios/Bitbell.xcodeproj/project.pbxproj';
 
@@ -57,6 +59,9 @@ it.each([
   [MANIFEST, '@style/LaunchTheme', '@style/Missing', 'style/Missing'],
   [MANIFEST, '.MainActivity', '.Missing', 'classes have no source'],
   ['android/app/build.gradle', 'signingConfigs.release', 'signingConfigs.debug', 'release build'],
+  [MAIN_APPLICATION, 'applyHttpClientPolicy', 'other', 'applyHttpClientPolicy'],
+  [APP_DELEGATE, '= AppDependencyProvider', '= RCTAppDependencyProvider', 'does not register'],
+  [PBXPROJ, /^.*RequestHandler\.m in Sources \*\/,$/m, '', 'is not compiled'],
   [INFO_PLIST, 'NSCameraUsageDescription', 'Other', 'Usage descriptions'],
   [INFO_PLIST, 'UIApplicationSceneManifest', 'Other', 'UIApplicationSceneManifest'],
   [INFO_PLIST, 'com.transistorsoft.fetch', 'other', 'Background fetch'],

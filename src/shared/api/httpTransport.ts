@@ -20,13 +20,16 @@ export interface HttpResponse {
   /** Names are in lower case. Repeated headers are joined by commas. */
   headers: Record<string, string>;
   body: string;
-  /** The URL that answered, after redirects and without a query string. */
+  /** The URL that answered, as the platform normalized it and without a query string. */
   url: string;
   /** The `Date` header, or the device's time when the response has none. */
   serverTimestamp: number;
 }
 
-/** Resolves for every HTTP status. Rejects with a TaskServerError when no response arrives. */
+/**
+ * Resolves for every HTTP status, and follows no redirect. Rejects with a TaskServerError when no
+ * response arrives.
+ */
 export type HttpTransport = (request: HttpRequest) => Promise<HttpResponse>;
 
 export function createAxiosTransport({
@@ -52,6 +55,9 @@ export function createAxiosTransport({
         responseType: 'text',
         signal: abortController.signal,
         validateStatus: null,
+        // XMLHttpRequest ignores this. HttpClientPolicy.kt and NonRedirectingRequestHandler.m
+        // enforce it on the phones.
+        maxRedirects: 0,
         // Turns the platform's cookie jar off. The refresh token belongs in the keystore.
         withCredentials: false,
       });

@@ -5,6 +5,8 @@ import {messageSchema} from './schemas';
 
 export const API_PATH = '/api/v1';
 
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+
 const DEFAULT_RETRY_AFTER_MS = 60_000;
 const MIN_RETRY_AFTER_MS = 1_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
@@ -29,12 +31,17 @@ export function createApiRequestSender(
   return async ({path, ...request}) => {
     const url = `${baseUrl}${API_PATH}${path}`;
     const response = await transport({...request, url});
-    // Phones follow every redirect. That drops the token and can turn a POST into a GET, whose
-    // response would pass for a successful update.
-    if (response.url !== url) throw new TaskServerError('invalidResponse', {isRedirect: true});
+    // A followed redirect can turn a POST into a GET, whose response would pass for an update.
+    if (isRedirect(response) || response.url !== url) {
+      throw new TaskServerError('invalidResponse', {isRedirect: true});
+    }
     assertSuccess(response);
     return response;
   };
+}
+
+export function isRedirect({status}: HttpResponse): boolean {
+  return REDIRECT_STATUSES.includes(status);
 }
 
 export function addBearerToken(request: ApiRequest, token: string): ApiRequest {
