@@ -27,6 +27,8 @@ export function MediaPlayer({
       style={style}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
+      // Android would keep the screen on for a paused player too.
+      preventsDisplaySleepDuringVideoPlayback={!isPaused}
       // Android's default SurfaceView ignores clipping and screen transitions.
       viewType={ViewType.TEXTURE}
       onLoad={({duration}) => onLoad(duration)}

@@ -20,6 +20,8 @@ export function VideoThumbnail({uri}: VideoThumbnailProps) {
       muted
       source={source}
       resizeMode="cover"
+      // Android would keep the screen on for a paused player too.
+      preventsDisplaySleepDuringVideoPlayback={false}
       shutterColor="transparent"
       viewType={ViewType.TEXTURE}
       style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {MediaPlayer} from '../MediaPlayer';
+import {VideoThumbnail} from '../VideoThumbnail';
 
 const mockSeek = jest.fn();
 
@@ -32,6 +33,16 @@ it('loads the file in the paused state', () => {
 
 it("is audible while the iPhone's silent switch is on", () => {
   expect(renderPlayer().video.props.ignoreSilentSwitch).toBe('ignore');
+});
+
+it('lets the screen turn off while it is paused', () => {
+  expect(renderPlayer().video.props.preventsDisplaySleepDuringVideoPlayback).toBe(false);
+});
+
+it('lets the screen turn off while a thumbnail shows', () => {
+  render(<VideoThumbnail uri="file:///a.mp4" />);
+
+  expect(screen.getByTestId('video').props.preventsDisplaySleepDuringVideoPlayback).toBe(false);
 });
 
 it.each([
