@@ -28,6 +28,8 @@ export function SwipeToDelete({recyclingKey, isEnabled, onDelete, children}: Swi
   const windowWidth = useWindowDimensions().width;
   const [swipedKey, setSwipedKey] = useState<string | null>(null);
   const isSwiping = swipedKey === recyclingKey;
+  // Recycling cancels the return animation, whose callback would have cleared the key.
+  if (swipedKey !== null && !isSwiping) setSwipedKey(null);
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({transform: [{translateX: offsetX.get()}]}));
 
