@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {normalizeNotes} from '../../../entities/reminder';
-import {convertHtmlToNotes} from '../lib/htmlToNotes';
-import {convertNotesToHtml} from '../lib/notesToHtml';
+import {convertHtmlToNotes} from '../lib/notes-html/htmlToNotes';
+import {convertNotesToHtml} from '../lib/notes-html/notesToHtml';
 import {buildLinkHtml, splitDescription} from '../lib/repeatLink';
 
 describe('convertHtmlToNotes', () => {
@@ -14,6 +14,8 @@ describe('convertHtmlToNotes', () => {
       '<ol><li><p>a</p><ul><li>b</li></ul></li><li>c</li></ol>',
       '1. a\n  - b\n2. c',
     ],
+    ['a list that starts at 3', '<ol start="3"><li>a</li><li>b</li></ol>', '3. a\n4. b'],
+    ['a paragraph after an empty item', '<ul><li>a</li><li></li></ul><p>b</p>', '- a\nb'],
     ['a checklist', '<ul><li data-checked="false"><div><p>Milk</p></div></li></ul>', '[ ] Milk'],
     ['a link', '<p><a href="https://a.example">docs</a></p>', 'docs (https://a.example)'],
     ['a bare link', '<a href="https://a.example">https://a.example</a>', 'https://a.example'],
@@ -113,9 +115,9 @@ describe('convertNotesToHtml', () => {
       expect(convertNotesToHtml('[ ] Milk\n[ ] Tea', html)).toBe(buildChecklist('Milk', 'Tea'));
     });
 
-    it('keeps the other items when one is edited', () => {
+    it('keeps an edited item in the list', () => {
       expect(convertNotesToHtml('[ ] Milk\n[ ] Eggs\n[ ] Green tea', html)).toBe(
-        `${buildChecklist('Milk', 'Eggs')}<p>[ ] Green tea</p>`,
+        buildChecklist('Milk', 'Eggs', 'Green tea'),
       );
     });
   });

@@ -15,7 +15,7 @@ import {
 } from '../../../shared/time';
 import type {SyncedValues} from '../model/syncedValues';
 import type {TaskSnapshot} from '../model/taskSnapshot';
-import {convertHtmlToNotes} from './htmlToNotes';
+import {convertHtmlToNotes} from './notes-html/htmlToNotes';
 import {splitDescription, type RepeatLink} from './repeatLink';
 import {decodeRepeatRule, isEncodingOfRule} from './serverRepeat';
 

@@ -3,7 +3,7 @@ import type {RemoteTaskFields} from '../../../shared/api';
 import type {SyncedValues} from '../model/syncedValues';
 import type {TaskSnapshot} from '../model/taskSnapshot';
 import {decodeTask, findValidLink} from './decodeTask';
-import {convertNotesToHtml} from './notesToHtml';
+import {convertNotesToHtml} from './notes-html/notesToHtml';
 import {buildLinkHtml, splitDescription} from './repeatLink';
 import {encodeRepeatRule, NO_REPEAT_FIELDS} from './serverRepeat';
 

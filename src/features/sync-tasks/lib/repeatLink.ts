@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {normalizeRepeatRule, repeatRuleSchema, type RepeatRule} from '../../../entities/reminder';
 import {strings} from '../../../shared/locale';
 import type {LocalDate, LocalTime} from '../../../shared/time';
-import {escapeHtml} from './notesToHtml';
+import {escapeHtml} from './notes-html/notesToHtml';
 
 /** The part of a repeat that the server's fields cannot hold. docs/sync.md gives the format. */
 export interface RepeatLink {

@@ -1,9 +1,12 @@
 import {Parser} from 'htmlparser2';
-import {normalizeNotes} from '../../../entities/reminder';
-import {strings} from '../../../shared/locale';
+import {normalizeNotes} from '../../../../entities/reminder';
+import {strings} from '../../../../shared/locale';
 
 const BLOCK_TAG = /^(p|div|h[1-6]|ul|ol|li|blockquote|pre|table|tr|hr|details|summary)$/;
 const HIDDEN_TAG = /^(script|style)$/;
+
+/** The style of a `span` whose white space was typed, and is part of the line. */
+export const PRESERVED_SPACE_STYLE = 'white-space: pre-wrap';
 
 export function isBlockTag(tagName: string): boolean {
   return BLOCK_TAG.test(tagName);
@@ -15,7 +18,7 @@ function createLineBuffer() {
   let prefix = '';
   let hasMarkup = false;
 
-  /** Only a plain paragraph, which is how the app writes a line, keeps its trailing spaces. */
+  /** Only a line as the app writes it keeps its trailing spaces. */
   function endLine() {
     lines.push(hasMarkup ? (prefix + line).trimEnd() : prefix + line);
     line = '';
@@ -38,10 +41,14 @@ function createLineBuffer() {
   };
 }
 
-/** `itemCount` is null for a bulleted list. */
-function getListMarker(itemCount: number | null, checked: string | undefined): string {
+function parseItemNumber(attribute = ''): number | null {
+  return /^\d{1,9}$/.test(attribute) ? Number(attribute) : null;
+}
+
+/** `itemNumber` is null for a bulleted list. */
+function getListMarker(itemNumber: number | null, checked: string | undefined): string {
   if (checked !== undefined) return checked === 'true' ? '[x] ' : '[ ] ';
-  return itemCount === null ? '- ' : `${itemCount}. `;
+  return itemNumber === null ? '- ' : `${itemNumber}. `;
 }
 
 /**
@@ -51,15 +58,15 @@ function getListMarker(itemCount: number | null, checked: string | undefined): s
 export function convertHtmlToLines(html: string): string[] {
   const buffer = createLineBuffer();
   const openBlocks: {tagName: string; firstLineIndex: number}[] = [];
-  const listItemCounts: (number | null)[] = [];
+  const nextItemNumbers: (number | null)[] = [];
   let link = {href: '', text: ''};
   let isHidden = false;
 
-  function startListItem(checked: string | undefined) {
-    const previousCount = listItemCounts.pop() ?? null;
-    const itemCount = previousCount === null ? null : previousCount + 1;
-    buffer.setPrefix('  '.repeat(listItemCounts.length) + getListMarker(itemCount, checked));
-    listItemCounts.push(itemCount);
+  function startListItem({value, 'data-checked': checked}: Record<string, string>) {
+    const nextNumber = nextItemNumbers.pop() ?? null;
+    const itemNumber = nextNumber === null ? null : (parseItemNumber(value) ?? nextNumber);
+    buffer.setPrefix('  '.repeat(nextItemNumbers.length) + getListMarker(itemNumber, checked));
+    nextItemNumbers.push(itemNumber === null ? null : itemNumber + 1);
   }
 
   const parser = new Parser({
@@ -69,10 +76,12 @@ export function convertHtmlToLines(html: string): string[] {
         buffer.endLineIfWritten();
         openBlocks.push({tagName, firstLineIndex: buffer.lines.length});
       }
-      buffer.setHasMarkup(tagName !== 'p' || openBlocks.length > 1);
+      const isPlainParagraph = tagName === 'p' && openBlocks.length === 1;
+      buffer.setHasMarkup(!isPlainParagraph && attributes.style !== PRESERVED_SPACE_STYLE);
       if (HIDDEN_TAG.test(tagName)) isHidden = true;
-      if (tagName === 'ul' || tagName === 'ol') listItemCounts.push(tagName === 'ol' ? 0 : null);
-      if (tagName === 'li') startListItem(attributes['data-checked']);
+      if (tagName === 'ul') nextItemNumbers.push(null);
+      if (tagName === 'ol') nextItemNumbers.push(parseItemNumber(attributes.start) ?? 1);
+      if (tagName === 'li') startListItem(attributes);
       if (tagName === 'a') link = {href: attributes.href ?? '', text: ''};
       if (tagName === 'br') buffer.endLine();
       if (tagName === 'hr') buffer.append('---');
@@ -93,7 +102,7 @@ export function convertHtmlToLines(html: string): string[] {
     },
     onclosetag(tagName) {
       if (HIDDEN_TAG.test(tagName)) isHidden = false;
-      if (tagName === 'ul' || tagName === 'ol') listItemCounts.pop();
+      if (tagName === 'ul' || tagName === 'ol') nextItemNumbers.pop();
       if (tagName === 'a' && link.href !== '' && link.href.replace(/^mailto:/, '') !== link.text) {
         buffer.append(` (${link.href})`);
       }
@@ -101,6 +110,7 @@ export function convertHtmlToLines(html: string): string[] {
       const hasNoLine = openBlocks.pop()?.firstLineIndex === buffer.lines.length;
       if (tagName === 'p' && hasNoLine) buffer.endLine();
       else buffer.endLineIfWritten();
+      if (tagName === 'li') buffer.setPrefix('');
     },
   });
   parser.end(html);
