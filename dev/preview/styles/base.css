@@ -57,3 +57,9 @@ body {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
 }
+
+/* A covered stack screen keeps its layout on a phone. Without one, FlashList measures rows as 0 high. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
