@@ -50,3 +50,15 @@ test("lists a repeat's completions", async ({app, page}) => {
 
   await expect(page.getByText('Yesterday 08:30')).toBeVisible();
 });
+
+test("pages through a repeat's completions in both directions", async ({app, page}) => {
+  const pastCompletions = Array.from({length: 10}, (_, index) => `2027-01-10T08:0${index}`);
+  await openDetail(app, {repeatRule: {kind: 'daily'}, pastCompletions});
+  const times = page.getByText(/^Yesterday 08:0/);
+
+  await page.getByRole('button', {name: 'Older'}).click();
+  await expect(times).toHaveText([/08:02/, /08:01/, /08:00/]);
+  await page.getByRole('button', {name: 'Newer'}).click();
+
+  await expect(times.first()).toHaveText(/08:09/);
+});

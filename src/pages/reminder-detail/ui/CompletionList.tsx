@@ -1,40 +1,37 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {selectCompletions} from '../../../entities/completion';
+import type {Completion} from '../../../entities/completion';
 import {strings} from '../../../shared/locale';
 import {useDisplayTime, useServices} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
 import {AppButton, AppText, InlineError, SectionHeading, Tag} from '../../../shared/ui';
+import {readCompletionPage} from '../api/readCompletionPage';
 
-const INITIAL_ROW_COUNT = 5;
-const ROW_COUNT_STEP = 30;
-
-/** A repeating reminder's completions, newest first. */
+/** A repeating reminder's completions, newest first, one page at a time. */
 export function CompletionList({reminderId}: {reminderId: string}) {
   const text = strings.detail;
   const {database} = useServices();
   const {formatter} = useDisplayTime();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  /** The last completion of each page before the current one. */
+  const [cursors, setCursors] = useState<Completion[]>([]);
+  const cursor = cursors.at(-1);
   const query = useQuery({
-    queryKey: ['reminder-completions', reminderId, rowCount],
-    // One extra row tells whether there are more.
-    queryFn: () =>
-      selectCompletions(
-        database,
-        `WHERE reminder_id = ? AND reopened_at IS NULL
-         ORDER BY completed_at DESC LIMIT ${rowCount + 1}`,
-        [reminderId],
-      ),
+    queryKey: ['reminder-completions', reminderId, cursor],
+    queryFn: () => readCompletionPage(database, reminderId, cursor),
     placeholderData: keepPreviousData,
   });
-  const completions = query.data ?? [];
-  if (completions.length === 0 && !query.isError) return null;
+  const {completions = [], nextCursor} = query.data ?? {};
+  if (completions.length === 0 && !cursor && !query.isError) return null;
+
+  function showOlder() {
+    if (nextCursor && !query.isPlaceholderData) setCursors([...cursors, nextCursor]);
+  }
 
   return (
     <>
       <SectionHeading title={text.completions} />
-      {completions.slice(0, rowCount).map(({id, completedAt, onTime}) => (
+      {completions.map(({id, completedAt, onTime}) => (
         <View key={id} accessible style={styles.row}>
           <AppText variant="secondary" style={styles.time}>
             {formatter.formatTimestamp(completedAt)}
@@ -42,12 +39,21 @@ export function CompletionList({reminderId}: {reminderId: string}) {
           <Tag isDanger={!onTime} label={onTime ? text.onTime : text.late} />
         </View>
       ))}
-      {completions.length > rowCount && (
-        <AppButton
-          variant="link"
-          label={text.showMore}
-          onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
-        />
+      {(cursor ?? nextCursor) && (
+        <View style={styles.pager}>
+          <AppButton
+            variant="link"
+            label={text.newer}
+            isDisabled={!cursor}
+            onPress={() => setCursors(cursors.slice(0, -1))}
+          />
+          <AppButton
+            variant="link"
+            label={text.older}
+            isDisabled={!nextCursor}
+            onPress={showOlder}
+          />
+        </View>
       )}
       {query.isError && (
         <InlineError
@@ -62,4 +68,5 @@ export function CompletionList({reminderId}: {reminderId: string}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm},
   time: {flex: 1},
+  pager: {flexDirection: 'row', justifyContent: 'space-between'},
 });

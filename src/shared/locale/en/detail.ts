@@ -19,7 +19,8 @@ export const detail = {
   alertRepeats: (interval: string) => `${interval} until done`,
   notes: 'Notes',
   completions: 'History',
-  showMore: 'Show more',
+  newer: 'Newer',
+  older: 'Older',
   linkFailed: "Couldn't open that link. Check that this phone has a browser.",
   completionsFailed: "Couldn't load this reminder's history.",
 };
