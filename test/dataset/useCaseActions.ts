@@ -3,11 +3,12 @@ import {listAttachments} from '../../src/entities/attachment';
 import {findReminder, selectReminders} from '../../src/entities/reminder';
 import {parseQuickAdd} from '../../src/features/quick-add/model/parseQuickAdd';
 import {createReminder} from '../../src/features/save-reminder';
-import {loadReminderPage} from '../../src/pages/active-list/model/reminderPage';
-import {readHistoryBatch} from '../../src/pages/history/api/historyQueries';
+import {readActiveWindow} from '../../src/pages/active-list/model/readActiveWindow';
+import {readHistoryWindow} from '../../src/pages/history/model/readHistoryWindow';
 import {readStatistics} from '../../src/pages/statistics/api/statisticsQueries';
 import type {StatisticsPeriod} from '../../src/pages/statistics/model/statistics';
 import {parseSearchTerms} from '../../src/shared/lib';
+import {FIRST_WINDOW_REQUEST} from '../../src/shared/paging';
 import {readDisplayTime, type AppServices} from '../../src/shared/services';
 import {addDays, getToday} from '../../src/shared/time';
 import type {TestDevice} from '../createTestDevice';
@@ -17,12 +18,12 @@ import {completeOccurrence, createTimedReminder} from '../reminderFactory';
 export type UseCaseAction = (device: TestDevice) => Promise<() => Promise<unknown>>;
 
 export function readActiveList(services: AppServices, searchText = '') {
-  return loadReminderPage(services, parseSearchTerms(searchText), null);
+  return readActiveWindow(services, parseSearchTerms(searchText), FIRST_WINDOW_REQUEST);
 }
 
 export function readHistory(services: AppServices, searchText = '') {
   const criteria = {terms: parseSearchTerms(searchText), filter: 'all'} as const;
-  return readHistoryBatch(services.database, criteria, null, services.getTimeContext().timeZone);
+  return readHistoryWindow(services, criteria, FIRST_WINDOW_REQUEST);
 }
 
 export function readPeriodStatistics(services: AppServices, period: StatisticsPeriod) {

@@ -1,8 +1,10 @@
 import {createTestDevice} from '../../../../test/createTestDevice';
 import {buildReminder, insertReminders} from '../../../entities/reminder';
 import {parseSearchTerms} from '../../../shared/lib';
-import {countActiveReminders, listActiveReminders, PAGE_SIZE} from '../api/activeListQueries';
+import {createActiveSource} from '../api/activeListQueries';
 import {getGroupBoundaries} from '../model/dueGroups';
+
+const PAGE_SIZE = 30;
 
 async function createDeviceWith(reminders) {
   const device = await createTestDevice();
@@ -11,32 +13,41 @@ async function createDeviceWith(reminders) {
   return device;
 }
 
+function createSource(device, query = '') {
+  const boundaries = getGroupBoundaries(device.getTimeContext());
+  return createActiveSource(device.database, parseSearchTerms(query), boundaries);
+}
+
 async function listAllTitles(device, query = '') {
+  const source = createSource(device, query);
   const titles = [];
-  let page = await listActiveReminders(device.database, parseSearchTerms(query), null);
-  while (page.length > 0) {
-    titles.push(...page.map(row => row.title));
-    page = await listActiveReminders(device.database, parseSearchTerms(query), page.at(-1));
+  let rows = await source.selectRowsAfter(null, PAGE_SIZE);
+  while (rows.length > 0) {
+    titles.push(...rows.map(row => row.title));
+    rows = await source.selectRowsAfter(rows.at(-1), PAGE_SIZE);
   }
   return titles;
 }
 
-it('pages through tied due times and then undated reminders, each once', async () => {
+describe('with tied due times and then undated reminders', () => {
   const titles = Array.from({length: 100}, (_, index) => `Reminder ${index}`);
-  const device = await createDeviceWith(
-    titles.map((title, index) => ({title, dueAt: index < 65 ? Math.floor(index / 40) : null})),
-  );
+  const reminders = titles.map((title, index) => ({
+    title,
+    dueAt: index < 65 ? Math.floor(index / 40) : null,
+  }));
 
-  expect(await listAllTitles(device)).toEqual(titles);
-});
+  it('pages through each reminder once', async () => {
+    expect(await listAllTitles(await createDeviceWith(reminders))).toEqual(titles);
+  });
 
-it('reads one page of rows however many exist', async () => {
-  const device = await createDeviceWith(Array.from({length: 500}, (_, dueAt) => ({dueAt})));
-  device.platform.sqlDriver.resetCounters();
+  it.each([45, 70])('reads backward from row %i', async index => {
+    const source = createSource(await createDeviceWith(reminders));
+    const cursor = (await source.selectRowsAfter(null, 100))[index];
 
-  await listActiveReminders(device.database, [], null);
+    const rows = await source.selectRowsUpTo(cursor, 10);
 
-  expect(device.platform.sqlDriver.getCounters().returnedRowCount).toBe(PAGE_SIZE);
+    expect(rows.map(row => row.title)).toEqual(titles.slice(index - 9, index + 1).reverse());
+  });
 });
 
 it('leaves out done, deleted and inaccessible reminders', async () => {
@@ -50,17 +61,20 @@ it('leaves out done, deleted and inaccessible reminders', async () => {
   expect(await listAllTitles(device)).toEqual(['Active']);
 });
 
-it('counts each group at its boundaries', async () => {
-  const dueTimes = ['11T08:59:59', '11T09:00:00', '11T23:59:59', '12T00:00:00'];
-  const device = await createDeviceWith([
-    ...dueTimes.map(time => ({dueAt: Date.parse(`2027-01-${time}Z`)})),
-    {dueAt: null},
-  ]);
-  const boundaries = getGroupBoundaries(device.getTimeContext());
+it('counts the rest of each group up to its boundary', async () => {
+  const dueTimes = ['11T08:00:00', '11T08:59:59', '11T09:00:00', '11T23:59:59', '12T00:00:00'];
+  const source = createSource(
+    await createDeviceWith([
+      ...dueTimes.map(time => ({dueAt: Date.parse(`2027-01-${time}Z`)})),
+      {dueAt: null},
+      {dueAt: null},
+    ]),
+  );
+  const rows = await source.selectRowsAfter(null, PAGE_SIZE);
 
-  const counts = await countActiveReminders(device.database, [], boundaries);
+  const counts = await Promise.all(rows.map(source.countSectionRowsAfter));
 
-  expect(counts).toEqual({overdue: 1, today: 2, upcoming: 1, undated: 1});
+  expect(counts).toEqual([1, 0, 1, 0, 0, 1, 0]);
 });
 
 it.each([

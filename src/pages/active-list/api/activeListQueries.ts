@@ -8,10 +8,9 @@ import {
 } from '../../../entities/reminder';
 import type {SqlExecutor} from '../../../shared/db';
 import {buildNotesExcerpt} from '../../../shared/lib';
+import type {RowSource} from '../../../shared/paging';
 import type {SqlRow, SqlValue} from '../../../shared/platform';
-import type {DueGroup, GroupBoundaries} from '../model/dueGroups';
-
-export const PAGE_SIZE = 30;
+import {getDueGroup, getGroupEnd, type DueGroup, type GroupBoundaries} from '../model/dueGroups';
 
 const ROW_FIELDS = [
   'id',
@@ -29,8 +28,13 @@ export interface ActiveReminder extends Pick<Reminder, (typeof ROW_FIELDS)[numbe
   notesExcerpt: string | null;
 }
 
-/** The last row of the previous page. */
-export type PageCursor = Pick<ActiveReminder, 'dueAt' | 'rowId'>;
+interface SqlRange {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+const DATED_RANGE = {sql: 'due_at IS NOT NULL', parameters: []};
+const UNDATED_RANGE = {sql: 'due_at IS NULL', parameters: []};
 
 function decodeActiveReminder(row: SqlRow, terms: readonly string[]): ActiveReminder {
   const fields = decodeReminderRow(row, ROW_FIELDS);
@@ -43,69 +47,69 @@ function decodeActiveReminder(row: SqlRow, terms: readonly string[]): ActiveRemi
   };
 }
 
-async function selectActiveReminders(
+/** Returns the rows after `cursor` that are dated, or undated, as it is. */
+function buildRangeAfter({dueAt, rowId}: ActiveReminder): SqlRange {
+  if (dueAt === null) return {sql: 'due_at IS NULL AND reminders.rowid > ?', parameters: [rowId]};
+  const sql = 'due_at >= ? AND (due_at > ? OR reminders.rowid > ?)';
+  return {sql, parameters: [dueAt, dueAt, rowId]};
+}
+
+/** Returns the rows up to and including `cursor` that are dated, or undated, as it is. */
+function buildRangeUpTo({dueAt, rowId}: ActiveReminder): SqlRange {
+  if (dueAt === null) return {sql: 'due_at IS NULL AND reminders.rowid <= ?', parameters: [rowId]};
+  const sql = 'due_at <= ? AND (due_at < ? OR reminders.rowid <= ?)';
+  return {sql, parameters: [dueAt, dueAt, rowId]};
+}
+
+/** Lists dated reminders by due time, then undated ones in order of creation. */
+export function createActiveSource(
   executor: SqlExecutor,
   terms: readonly string[],
-  range: {sql: string; parameters: SqlValue[]},
-  limit: number,
-): Promise<ActiveReminder[]> {
+  boundaries: GroupBoundaries,
+): RowSource<ActiveReminder, DueGroup> {
   const search = buildSearchCondition(terms);
-  const rows = await executor.query(
-    `SELECT ${buildReminderColumns(terms.length > 0 ? [...ROW_FIELDS, 'notes'] : ROW_FIELDS)},
-            reminders.rowid AS rowId,
-            (SELECT COUNT(*) FROM attachments WHERE reminder_id = reminders.id) AS attachmentCount
-     FROM reminders
-     WHERE ${ACTIVE_REMINDER_CONDITION} AND ${range.sql} AND ${search.sql}
-     ORDER BY due_at, reminders.rowid LIMIT ${limit}`,
-    [...range.parameters, ...search.parameters],
-  );
-  return rows.map(row => decodeActiveReminder(row, terms));
-}
+  const fromClause = `FROM reminders WHERE ${ACTIVE_REMINDER_CONDITION} AND ${search.sql}`;
 
-function selectDated(executor: SqlExecutor, terms: readonly string[], cursor: PageCursor | null) {
-  const range = cursor
-    ? {
-        sql: 'due_at >= ? AND (due_at > ? OR reminders.rowid > ?)',
-        parameters: [cursor.dueAt, cursor.dueAt, cursor.rowId],
-      }
-    : {sql: 'due_at IS NOT NULL', parameters: []};
-  return selectActiveReminders(executor, terms, range, PAGE_SIZE);
-}
+  /** Reads `ranges` in turn until `limit`. The index orders each range, but puts undated rows first. */
+  async function selectRanges(ranges: SqlRange[], direction: 'ASC' | 'DESC', limit: number) {
+    const reminders: ActiveReminder[] = [];
+    for (const range of ranges) {
+      if (reminders.length === limit) break;
+      const rows = await executor.query(
+        `SELECT ${buildReminderColumns(terms.length > 0 ? [...ROW_FIELDS, 'notes'] : ROW_FIELDS)},
+                reminders.rowid AS rowId,
+                (SELECT COUNT(*) FROM attachments WHERE reminder_id = reminders.id) AS attachmentCount
+         ${fromClause} AND ${range.sql}
+         ORDER BY due_at ${direction}, reminders.rowid ${direction} LIMIT ${limit - reminders.length}`,
+        [...search.parameters, ...range.parameters],
+      );
+      reminders.push(...rows.map(row => decodeActiveReminder(row, terms)));
+    }
+    return reminders;
+  }
 
-/** Returns the next page: dated reminders by due time, then undated ones in order of creation. */
-export async function listActiveReminders(
-  executor: SqlExecutor,
-  terms: readonly string[],
-  cursor: PageCursor | null,
-): Promise<ActiveReminder[]> {
-  const isPastDated = cursor?.dueAt === null;
-  const dated = isPastDated ? [] : await selectDated(executor, terms, cursor);
-  if (dated.length === PAGE_SIZE) return dated;
-
-  const afterRowId = isPastDated ? cursor.rowId : 0;
-  const range = {sql: 'due_at IS NULL AND reminders.rowid > ?', parameters: [afterRowId]};
-  const undated = await selectActiveReminders(executor, terms, range, PAGE_SIZE - dated.length);
-  return [...dated, ...undated];
-}
-
-export async function countActiveReminders(
-  executor: SqlExecutor,
-  terms: readonly string[],
-  {now, startOfTomorrow}: GroupBoundaries,
-): Promise<Record<DueGroup, number>> {
-  const search = buildSearchCondition(terms);
-  const buildCount = (range: string) =>
-    `(SELECT COUNT(*) FROM reminders WHERE ${ACTIVE_REMINDER_CONDITION} AND ${range} AND ${search.sql})`;
-  const [counts] = await executor.query<Record<DueGroup, number>>(
-    `SELECT ${buildCount('due_at < ?')} AS overdue,
-            ${buildCount('due_at >= ? AND due_at < ?')} AS today,
-            ${buildCount('due_at >= ?')} AS upcoming,
-            ${buildCount('due_at IS NULL')} AS undated`,
-    [[now], [now, startOfTomorrow], [startOfTomorrow], []].flatMap(rangeParameters => [
-      ...rangeParameters,
-      ...search.parameters,
-    ]),
-  );
-  if (!counts) throw new Error('The group count query returned no row');
-  return counts;
+  return {
+    selectRowsAfter(cursor, limit) {
+      const ranges = [cursor ? buildRangeAfter(cursor) : DATED_RANGE];
+      if (cursor?.dueAt !== null) ranges.push(UNDATED_RANGE);
+      return selectRanges(ranges, 'ASC', limit);
+    },
+    selectRowsUpTo(cursor, limit) {
+      const ranges = [buildRangeUpTo(cursor)];
+      if (cursor.dueAt === null) ranges.push(DATED_RANGE);
+      return selectRanges(ranges, 'DESC', limit);
+    },
+    async countSectionRowsAfter(cursor) {
+      const range = buildRangeAfter(cursor);
+      const groupEnd = getGroupEnd(getDueGroup(cursor.dueAt, boundaries), boundaries);
+      const [row] = await executor.query<{rowCount: number}>(
+        `SELECT COUNT(*) AS rowCount ${fromClause} AND ${range.sql}
+         ${groupEnd === null ? '' : 'AND due_at < ?'}`,
+        [...search.parameters, ...range.parameters, ...(groupEnd === null ? [] : [groupEnd])],
+      );
+      return row?.rowCount ?? 0;
+    },
+    getSection: ({dueAt}) => getDueGroup(dueAt, boundaries),
+    getRowKey: ({id, dueAt}) => `${id}:${dueAt}`,
+  };
 }

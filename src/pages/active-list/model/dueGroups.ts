@@ -17,3 +17,9 @@ export function getDueGroup(dueAt: number | null, boundaries: GroupBoundaries): 
   if (dueAt < boundaries.now) return 'overdue';
   return dueAt < boundaries.startOfTomorrow ? 'today' : 'upcoming';
 }
+
+/** Returns the first due time after `group`, or null when it has no upper bound. */
+export function getGroupEnd(group: DueGroup, boundaries: GroupBoundaries): number | null {
+  if (group === 'overdue') return boundaries.now;
+  return group === 'today' ? boundaries.startOfTomorrow : null;
+}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {PermissionBanner} from '../../../features/schedule-alerts';
 import {useIsServerConnected} from '../../../features/sync-tasks';
@@ -31,12 +31,8 @@ export function ActiveListPage() {
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
   const terms = parseSearchTerms(useDeferredValue(searchText ?? ''));
-  const listQuery = useActiveList(terms);
-  const {data: list, fetchNextPage} = listQuery;
-  const loadNextPage = useCallback(
-    () => void fetchNextPage({cancelRefetch: false}),
-    [fetchNextPage],
-  );
+  const {query: listQuery, listRef, followViewport} = useActiveList(terms);
+  const list = listQuery.data;
   const isServerConnected = useIsServerConnected();
   const isSearching = searchText !== null;
   useBackHandler(isSearching, () => setSearchText(null));
@@ -50,11 +46,11 @@ export function ActiveListPage() {
     if (list.items.length > 0) {
       return (
         <ReminderList
-          items={list.items}
-          terms={list.terms}
+          listWindow={list}
+          listRef={listRef}
           Header={isSearching ? undefined : Banners}
           isServerConnected={isServerConnected}
-          onEndReached={loadNextPage}
+          onScroll={followViewport}
         />
       );
     }

@@ -1,49 +1,40 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useCallback, useEffect, useMemo, useRef, useState, type ComponentType} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {memo, useCallback, useMemo, useState, type ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import {useCompletionActions} from '../../../features/complete-reminder';
 import {useDeleteAction} from '../../../features/delete-reminder';
 import {strings} from '../../../shared/locale';
+import {WindowedList, type WindowBinding, type WindowItem} from '../../../shared/paging';
 import {spacing} from '../../../shared/theme';
 import {MessageSpacer, SectionHeading} from '../../../shared/ui';
 import {SyncRefreshControl} from '../../../widgets/sync-status';
 import type {ActiveReminder} from '../api/activeListQueries';
-import type {ActiveListItem} from '../model/useActiveList';
+import type {DueGroup} from '../model/dueGroups';
 import {ReminderRow, type RowActions} from './ReminderRow';
 import {RescheduleMenu} from './RescheduleMenu';
 import {IsRemovingRowContext, SlidingCell} from './SlidingCell';
 import {useRemovalTransition} from './useRemovalTransition';
 
-interface ReminderListProps {
-  items: ActiveListItem[];
-  terms: readonly string[];
+interface ReminderListProps extends WindowBinding<ActiveReminder, DueGroup, readonly string[]> {
   /** Scrolls away with the rows. */
   Header?: ComponentType;
   isServerConnected: boolean;
-  onEndReached: () => void;
 }
-
-const getItemKey = (item: ActiveListItem) =>
-  item.type === 'heading' ? item.group : item.reminder.id;
-const getItemType = (item: ActiveListItem) => item.type;
 
 /** Memoized, because its page renders on each keystroke and each change of focus. */
 export const ReminderList = memo(function ReminderListView({
-  items,
-  terms,
+  listWindow,
+  listRef,
+  onScroll,
   Header,
   isServerConnected,
-  onEndReached,
 }: ReminderListProps) {
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<ActiveListItem>>(null);
   const {markDone} = useCompletionActions();
   const deleteWithUndo = useDeleteAction();
-  const {visibleItems, isRemovingRow, removeAfterHold} = useRemovalTransition(items, listRef);
+  const {visibleWindow, isRemovingRow, removeAfterHold} = useRemovalTransition(listWindow, listRef);
   const [menuReminder, setMenuReminder] = useState<ActiveReminder | null>(null);
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [terms]);
+  const terms = visibleWindow.criteria;
 
   const actions = useMemo<RowActions>(
     () => ({
@@ -56,18 +47,18 @@ export const ReminderList = memo(function ReminderListView({
   );
 
   const renderItem = useCallback(
-    ({item}: {item: ActiveListItem}) =>
+    (item: WindowItem<ActiveReminder, DueGroup>) =>
       item.type === 'heading' ? (
         <SectionHeading
-          title={strings.activeList.groups[item.group]}
-          count={item.count}
-          isDanger={item.group === 'overdue'}
+          title={strings.activeList.groups[item.section]}
+          count={item.rowCount}
+          isDanger={item.section === 'overdue'}
           style={styles.heading}
         />
       ) : (
         <ReminderRow
-          reminder={item.reminder}
-          group={item.group}
+          reminder={item.row}
+          group={item.section}
           terms={terms}
           hasSyncBadge={isServerConnected}
           actions={actions}
@@ -78,22 +69,15 @@ export const ReminderList = memo(function ReminderListView({
 
   return (
     <IsRemovingRowContext value={isRemovingRow}>
-      <FlashList
-        ref={listRef}
-        data={visibleItems}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
+      <WindowedList
+        listWindow={visibleWindow}
+        listRef={listRef}
+        onScroll={onScroll}
         renderItem={renderItem}
         CellRendererComponent={SlidingCell}
         ListHeaderComponent={Header}
         ListFooterComponent={MessageSpacer}
         refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={0.5}
-        // The default keeps the first visible row still, which hides a row added above it.
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
       />
       <RescheduleMenu reminder={menuReminder} onClose={() => setMenuReminder(null)} />
     </IsRemovingRowContext>

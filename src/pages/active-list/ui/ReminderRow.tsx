@@ -1,8 +1,8 @@
 import {useRecyclingState} from '@shopify/flash-list';
-import {replaceEqualDeep} from '@tanstack/react-query';
 import {memo} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import {strings} from '../../../shared/locale';
+import {areRowPropsEqual} from '../../../shared/paging';
 import {createThemedStyles, sizes, spacing} from '../../../shared/theme';
 import {CheckboxMark, SpringPressable, useHaptics} from '../../../shared/ui';
 import type {ActiveReminder} from '../api/activeListQueries';
@@ -30,10 +30,6 @@ const ACCESSIBILITY_ACTIONS = [
   {name: 'delete', label: strings.common.delete},
   {name: 'move', label: strings.activeList.menu.accessibilityAction},
 ];
-
-/** A refresh makes new objects for the rows that changed position, so values are compared. */
-const arePropsEqual = (previous: ReminderRowProps, next: ReminderRowProps) =>
-  replaceEqualDeep(previous, next) === previous;
 
 export const ReminderRow = memo(function ReminderRowView(props: ReminderRowProps) {
   const {reminder, group, terms, hasSyncBadge, actions} = props;
@@ -92,7 +88,7 @@ export const ReminderRow = memo(function ReminderRowView(props: ReminderRowProps
       )}
     </SwipeToDelete>
   );
-}, arePropsEqual);
+}, areRowPropsEqual);
 
 const useStyles = createThemedStyles(({colors}) => ({
   row: {flexDirection: 'row', backgroundColor: colors.background},

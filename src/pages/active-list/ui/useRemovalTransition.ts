@@ -6,17 +6,17 @@ import {durationsMs} from '../../../shared/theme';
  * Keeps the rows still while a checked box or a finished swipe shows, then closes the gap. The
  * change itself is committed at once. The hold also keeps a double tap off the next row.
  */
-export function useRemovalTransition<Item>(
-  items: Item[],
+export function useRemovalTransition<Data, Item>(
+  listWindow: Data,
   listRef: RefObject<FlashListRef<Item> | null>,
 ) {
-  const [heldItems, setHeldItems] = useState<Item[] | null>(null);
+  const [heldWindow, setHeldWindow] = useState<Data | null>(null);
   const [isClosingGap, setIsClosingGap] = useState(false);
-  const latestItems = useRef(items);
+  const latestWindow = useRef(listWindow);
   const pendingRemovalCount = useRef(0);
   useEffect(() => {
-    latestItems.current = items;
-  }, [items]);
+    latestWindow.current = listWindow;
+  }, [listWindow]);
 
   useEffect(() => {
     if (!isClosingGap) return;
@@ -27,18 +27,18 @@ export function useRemovalTransition<Item>(
   const removeAfterHold = useCallback(
     async (change: Promise<void>) => {
       pendingRemovalCount.current += 1;
-      setHeldItems(currentItems => currentItems ?? latestItems.current);
+      setHeldWindow(currentWindow => currentWindow ?? latestWindow.current);
       const hold = new Promise<void>(resolve => setTimeout(resolve, durationsMs.slow));
       await Promise.all([change, hold]);
       pendingRemovalCount.current -= 1;
       if (pendingRemovalCount.current > 0) return;
       listRef.current?.prepareForLayoutAnimationRender();
       setIsClosingGap(true);
-      setHeldItems(null);
+      setHeldWindow(null);
     },
     [listRef],
   );
 
-  const isRemovingRow = heldItems !== null || isClosingGap;
-  return {visibleItems: heldItems ?? items, isRemovingRow, removeAfterHold};
+  const isRemovingRow = heldWindow !== null || isClosingGap;
+  return {visibleWindow: heldWindow ?? listWindow, isRemovingRow, removeAfterHold};
 }

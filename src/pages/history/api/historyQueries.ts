@@ -5,19 +5,10 @@ import {
 } from '../../../entities/reminder';
 import type {SqlExecutor} from '../../../shared/db';
 import {buildNotesExcerpt, findMatchedSubstrings} from '../../../shared/lib';
+import type {RowSource} from '../../../shared/paging';
 import type {SqlRow, SqlValue} from '../../../shared/platform';
-import {getStartOfDay, toLocalDateTime} from '../../../shared/time';
-import type {
-  HistoryBatch,
-  HistoryCriteria,
-  HistoryEntry,
-  HistoryFilter,
-} from '../model/historyEntry';
-
-export const HISTORY_BATCH_SIZE = 30;
-
-/** The last entry of the previous batch. */
-export type HistoryCursor = Pick<HistoryEntry, 'completedAt' | 'id'>;
+import {getStartOfDay, toLocalDateTime, type LocalDate} from '../../../shared/time';
+import type {HistoryCriteria, HistoryEntry, HistoryFilter} from '../model/historyEntry';
 
 const FILTER_CONDITIONS: Record<HistoryFilter, string> = {
   all: '1',
@@ -25,8 +16,16 @@ const FILTER_CONDITIONS: Record<HistoryFilter, string> = {
   late: 'on_time = 0',
 };
 
-/** Returns the FROM and WHERE clauses of the entries after `cursor`. */
-function buildSource({terms, filter}: HistoryCriteria, cursor: HistoryCursor | null) {
+const OLDER_CONDITION =
+  'completions.completed_at <= ? AND (completions.completed_at < ? OR completions.id < ?)';
+const NOT_OLDER_CONDITION =
+  'completions.completed_at >= ? AND (completions.completed_at > ? OR completions.id >= ?)';
+
+/** Returns the parameters of OLDER_CONDITION and of NOT_OLDER_CONDITION. */
+const getCursorParameters = ({completedAt, id}: HistoryEntry) => [completedAt, completedAt, id];
+
+/** Returns the FROM and WHERE clauses. */
+function buildFromClause({terms, filter}: HistoryCriteria) {
   const conditions = [
     "reopened_at IS NULL AND reminders.state != 'deleted' AND reminders.is_accessible = 1",
     FILTER_CONDITIONS[filter],
@@ -38,12 +37,6 @@ function buildSource({terms, filter}: HistoryCriteria, cursor: HistoryCursor | n
     const search = buildSearchCondition(terms);
     conditions.push(`+reminder_id IN (SELECT id FROM reminders WHERE ${search.sql})`);
     parameters.push(...search.parameters);
-  }
-  if (cursor) {
-    conditions.push(
-      'completions.completed_at <= ? AND (completions.completed_at < ? OR completions.id < ?)',
-    );
-    parameters.push(cursor.completedAt, cursor.completedAt, cursor.id);
   }
   // CROSS JOIN makes completions the outer loop.
   const sql = `FROM completions CROSS JOIN reminders ON reminders.id = reminder_id
@@ -68,41 +61,52 @@ function decodeEntry(row: SqlRow, terms: readonly string[], timeZone: string): H
   };
 }
 
-async function countRemainingDayEntries(
+/** Lists completions newest first, in sections by the day in `timeZone`. */
+export function createHistorySource(
   executor: SqlExecutor,
   criteria: HistoryCriteria,
-  lastEntry: HistoryEntry,
   timeZone: string,
-): Promise<number> {
-  const source = buildSource(criteria, lastEntry);
-  const [row] = await executor.query<{entryCount: number}>(
-    `SELECT COUNT(*) AS entryCount ${source.sql} AND completions.completed_at >= ?`,
-    [...source.parameters, getStartOfDay(lastEntry.date, timeZone)],
-  );
-  return row?.entryCount ?? 0;
-}
-
-/** Returns the entries after `cursor`, newest first. */
-export async function readHistoryBatch(
-  executor: SqlExecutor,
-  criteria: HistoryCriteria,
-  cursor: HistoryCursor | null,
-  timeZone: string,
-): Promise<HistoryBatch> {
-  const source = buildSource(criteria, cursor);
+): RowSource<HistoryEntry, LocalDate> {
+  const fromClause = buildFromClause(criteria);
   const isSearch = criteria.terms.length > 0;
-  const rows = await executor.query(
-    `SELECT completions.id AS id, reminder_id AS reminderId, on_time AS onTime,
-            completions.completed_at AS completedAt,
-            ${buildReminderColumns(isSearch ? ['title', 'repeatRule', 'notes'] : ['title', 'repeatRule'])}
-     ${source.sql}
-     ORDER BY completions.completed_at DESC, completions.id DESC LIMIT ${HISTORY_BATCH_SIZE}`,
-    source.parameters,
-  );
-  const entries = rows.map(row => decodeEntry(row, criteria.terms, timeZone));
-  const lastEntry = entries[HISTORY_BATCH_SIZE - 1];
-  if (!lastEntry) return {criteria, entries, continuation: null};
 
-  const remainingDayCount = await countRemainingDayEntries(executor, criteria, lastEntry, timeZone);
-  return {criteria, entries, continuation: {lastEntry, remainingDayCount}};
+  async function selectEntries(
+    condition: string,
+    parameters: SqlValue[],
+    direction: 'ASC' | 'DESC',
+    limit: number,
+  ) {
+    const rows = await executor.query(
+      `SELECT completions.id AS id, reminder_id AS reminderId, on_time AS onTime,
+              completions.completed_at AS completedAt,
+              ${buildReminderColumns(isSearch ? ['title', 'repeatRule', 'notes'] : ['title', 'repeatRule'])}
+       ${fromClause.sql} AND ${condition}
+       ORDER BY completions.completed_at ${direction}, completions.id ${direction} LIMIT ${limit}`,
+      [...fromClause.parameters, ...parameters],
+    );
+    return rows.map(row => decodeEntry(row, criteria.terms, timeZone));
+  }
+
+  return {
+    selectRowsAfter: (cursor, limit) =>
+      cursor
+        ? selectEntries(OLDER_CONDITION, getCursorParameters(cursor), 'DESC', limit)
+        : selectEntries('1', [], 'DESC', limit),
+    selectRowsUpTo: (cursor, limit) =>
+      selectEntries(NOT_OLDER_CONDITION, getCursorParameters(cursor), 'ASC', limit),
+    async countSectionRowsAfter(cursor) {
+      const [row] = await executor.query<{rowCount: number}>(
+        `SELECT COUNT(*) AS rowCount ${fromClause.sql}
+         AND ${OLDER_CONDITION} AND completions.completed_at >= ?`,
+        [
+          ...fromClause.parameters,
+          ...getCursorParameters(cursor),
+          getStartOfDay(cursor.date, timeZone),
+        ],
+      );
+      return row?.rowCount ?? 0;
+    },
+    getSection: entry => entry.date,
+    getRowKey: entry => entry.id,
+  };
 }

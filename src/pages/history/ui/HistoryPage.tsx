@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {parseSearchTerms} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
@@ -23,39 +23,28 @@ export function HistoryPage() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const terms = parseSearchTerms(useDeferredValue(searchText));
-  const {data, isError, refetch, fetchNextPage} = useHistory({terms, filter});
-  const loadNextBatch = useCallback(
-    () => void fetchNextPage({cancelRefetch: false}),
-    [fetchNextPage],
-  );
+  const {query, listRef, followViewport} = useHistory({terms, filter});
+  const {data, isError, refetch} = query;
   useBackHandler(searchText !== '', () => setSearchText(''));
 
-  const firstBatch = data?.pages[0];
-  const hasControls =
-    searchText !== '' || filter !== 'all' || (!!firstBatch && !isHistoryEmpty(firstBatch));
+  const hasControls = searchText !== '' || filter !== 'all' || (!!data && !isHistoryEmpty(data));
 
   function renderContent() {
     if (isError) {
       const action = {label: strings.common.retry, onPress: () => void refetch()};
       return <EmptyState icon="warning" {...text.loadFailed} action={action} />;
     }
-    if (!data || !firstBatch) return null;
-    if (firstBatch.entries.length === 0) {
+    if (!data) return null;
+    if (data.items.length === 0) {
       return (
         <HistoryEmptyState
-          criteria={firstBatch.criteria}
+          criteria={data.criteria}
           onClearSearch={() => setSearchText('')}
           onShowAll={() => setFilter('all')}
         />
       );
     }
-    return (
-      <HistoryList
-        batches={data.pages}
-        criteria={firstBatch.criteria}
-        onEndReached={loadNextBatch}
-      />
-    );
+    return <HistoryList listWindow={data} listRef={listRef} onScroll={followViewport} />;
   }
 
   return (

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatRepeatLabel} from '../../../entities/reminder';
 import {strings} from '../../../shared/locale';
+import {areRowPropsEqual} from '../../../shared/paging';
 import {useDisplayTime} from '../../../shared/services';
 import {sizes, spacing} from '../../../shared/theme';
 import {
@@ -66,7 +67,7 @@ export const HistoryRow = memo(function HistoryRowView({entry}: {entry: HistoryE
       </View>
     </SpringPressable>
   );
-});
+}, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   row: {

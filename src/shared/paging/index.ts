@@ -1,0 +1,4 @@
+export * from './areRowPropsEqual';
+export * from './listWindow';
+export * from './useWindowQuery';
+export * from './WindowedList';
