@@ -32,6 +32,12 @@ export function restartTestDevice({platform, transport}: TestDevice) {
   return startTestDevice(platform, transport);
 }
 
+/** Kills the app. The next notification event starts it again, without its screens. */
+export function killApp({platform, transport}: TestDevice) {
+  platform.killProcess();
+  platform.notificationScheduler.setAppLauncher(() => createAppRuntime(platform, transport));
+}
+
 /** Signs in, by default with the test password, and waits for the first sync. */
 export async function connectTestDevice(
   {session}: TestDevice,

@@ -3,7 +3,7 @@ import {createFakeArchiver} from '../dev/fakes/fakeArchiver';
 import {createFakeClock} from '../dev/fakes/fakeClock';
 import {createFakePicker, createFakeSaveDialog} from '../dev/fakes/fakeFileDialogs';
 import {createFakeFileStore} from '../dev/fakes/fakeFileStore';
-import {FakeDatePicker, FakeMediaPlayer, FakeVideoThumbnail} from '../dev/fakes/fakeNativeViews';
+import {FakeNativeView} from '../dev/fakes/FakeNativeView';
 import {createFakeNotificationScheduler} from '../dev/fakes/fakeNotificationScheduler';
 import {createFakeSqlDriver} from '../dev/fakes/fakeSqlDriver';
 import {createFakeCredentialStore, createFakeKeyValueStore} from '../dev/fakes/fakeStorage';
@@ -15,6 +15,7 @@ import {
   createFakeSystemAppearance,
 } from '../dev/fakes/fakeSystem';
 import type {AppPlatform, RegionalSettings} from '../src/shared/platform';
+import {START_TIMESTAMP} from './startTimestamp';
 
 export interface TestPlatformOptions extends Partial<RegionalSettings> {
   timestamp?: number;
@@ -24,12 +25,9 @@ export interface TestPlatformOptions extends Partial<RegionalSettings> {
 
 export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
 
-/** Monday 11 January 2027, 09:00 in London. */
-const DEFAULT_TIMESTAMP = Date.parse('2027-01-11T09:00:00Z');
-
 /** Returns a freshly installed device's platform, with each fake's controls. */
 export async function createTestPlatform({
-  timestamp = DEFAULT_TIMESTAMP,
+  timestamp = START_TIMESTAMP,
   timeZone = 'Europe/London',
   languageTag = 'en-GB',
   uses24HourClock = true,
@@ -60,9 +58,9 @@ export async function createTestPlatform({
     saveDialog: createFakeSaveDialog(fileStore),
     sqlDriver: createFakeSqlDriver(database ?? new sqlJs.Database()),
     systemAppearance: createFakeSystemAppearance(),
-    DatePicker: FakeDatePicker,
-    MediaPlayer: FakeMediaPlayer,
-    VideoThumbnail: FakeVideoThumbnail,
+    DatePicker: FakeNativeView,
+    MediaPlayer: FakeNativeView,
+    VideoThumbnail: FakeNativeView,
   } satisfies AppPlatform;
 
   /** Ends the app's process. Committed rows, files, settings and scheduled notifications remain. */

@@ -8,6 +8,7 @@ import {
 } from '../src/entities/reminder';
 import {completeReminder} from '../src/features/complete-reminder';
 import {createReminder, editReminder} from '../src/features/save-reminder';
+import {storeAttachment} from './attachmentFactory';
 import type {TestDevice} from './createTestDevice';
 
 /** Creates "Water plants" through the use case. Omitted timing fields are null. */
@@ -20,26 +21,25 @@ export function createTimedReminder(device: TestDevice, timing: Partial<Timing> 
 
 /** Creates a reminder with one stored image, and returns it with the file's path. */
 export async function createReminderWithFile(device: TestDevice) {
-  const localUri = 'attachments/photo.png';
-  await device.platform.fileStore.writeText(localUri, 'image');
-  const reminder = await createReminder(device, {title: 'Renew passport'}, [
-    {
-      id: 'photo',
-      kind: 'image',
-      localUri,
-      fileName: 'photo.png',
-      mimeType: 'image/png',
-      sizeBytes: 5,
-      createdAt: 0,
-    },
-  ]);
-  return {reminder, localUri};
+  const attachment = await storeAttachment(device, [1, 2, 3]);
+  const reminder = await createReminder(device, {title: 'Renew passport'}, [attachment]);
+  return {reminder, localUri: attachment.localUri};
 }
 
 /** Completes the occurrence that `reminder` was at when it was read. */
 export function completeOccurrence(device: TestDevice, reminder: Reminder) {
   const occurrenceKey = getOccurrenceKey(reminder);
   return completeReminder(device, {reminderId: reminder.id, occurrenceKey});
+}
+
+/** Returns what an editor that was opened on `reminder` passes to `editReminder`. */
+export function buildEdit(
+  reminder: Reminder,
+  changes: Partial<ReminderDraft>,
+  timeZone = 'Europe/London',
+) {
+  const initialDraft = buildDraft(reminder, timeZone);
+  return {reminderId: reminder.id, initialDraft, draft: {...initialDraft, ...changes}};
 }
 
 /** Saves `changes` as the editor does. It does not wait for the sync and the alerts that follow. */
@@ -49,6 +49,5 @@ export async function saveEdit(
   changes: Partial<ReminderDraft>,
 ) {
   const reminder = await findReminder(device.database, reminderId);
-  const initialDraft = buildDraft(reminder, device.getTimeContext().timeZone);
-  await editReminder(device, {reminderId, initialDraft, draft: {...initialDraft, ...changes}});
+  await editReminder(device, buildEdit(reminder, changes, device.getTimeContext().timeZone));
 }

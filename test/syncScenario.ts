@@ -4,8 +4,8 @@ import {completeReminder} from '../src/features/complete-reminder';
 import {connectTestDevice, createTestDevice} from './createTestDevice';
 import {createFakeTaskServer} from './fakes/createFakeTaskServer';
 import {saveEdit} from './reminderFactory';
+import {START_TIMESTAMP} from './startTimestamp';
 
-const START_TIMESTAMP = Date.parse('2027-01-11T09:00:00Z');
 const STEP_MS = 5000;
 
 /** A fake server and any number of phones, on one timeline that starts on Monday 11 January 2027. */

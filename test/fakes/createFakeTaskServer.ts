@@ -12,8 +12,7 @@ import {
   type HttpTransport,
   type ServerLogin,
 } from '../../src/shared/api';
-
-const DEFAULT_TIMESTAMP = Date.parse('2027-01-11T09:00:00Z');
+import {START_TIMESTAMP} from '../startTimestamp';
 
 /** Responses that stand in for the server's. The server does not see the request. */
 const FAULT_RESPONSES = {
@@ -50,7 +49,7 @@ export function createFakeTaskServer({
   baseUrl = 'https://tasks.example.org',
   ...options
 }: ServerModelOptions & {baseUrl?: string} = {}) {
-  let timestamp = DEFAULT_TIMESTAMP;
+  let timestamp = START_TIMESTAMP;
   const clock = options.clock ?? {getTimestamp: () => timestamp};
   const model = createServerModel({...options, clock});
   const requests: RecordedRequest[] = [];

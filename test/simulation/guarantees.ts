@@ -152,7 +152,7 @@ function checkDueDateAfterCompletions(world: World, item: Item, task) {
     [task.id],
   );
   const getNextDate = date => getNextRuleDate(JSON.parse(repeat_rule), lastCompleted, date);
-  // The server's own next date can stand, rounded up to the rule, if it came from a completed
+  // The server's own next date can remain, rounded up to the rule, if it came from a completed
   // occurrence. The added hour covers a daylight saving shift across midnight.
   const serverDates = listAdvances(item)
     .filter(({before}) => readOccurrence(before) <= lastCompleted)

@@ -1,5 +1,4 @@
 import {
-  buildDraft,
   findReminder,
   getOccurrenceKey,
   selectReminders,
@@ -14,6 +13,7 @@ import {deleteReminder, undoDeletion} from '../../src/features/delete-reminder';
 import {skipOccurrence} from '../../src/features/reschedule-reminder';
 import {createReminder, editReminder} from '../../src/features/save-reminder';
 import {addDays} from '../../src/shared/time';
+import {buildEdit} from '../reminderFactory';
 import {pickTiming} from './items';
 import {isCreateUnacknowledged, type World} from './world';
 
@@ -27,9 +27,7 @@ async function createOnPhone(world: World, device) {
 }
 
 async function saveChanges({services, timeZone}, reminder, changes) {
-  const initialDraft = buildDraft(reminder, timeZone);
-  const draft = {...initialDraft, ...changes};
-  await editReminder(services, {reminderId: reminder.id, initialDraft, draft});
+  await editReminder(services, buildEdit(reminder, changes, timeZone));
 }
 
 async function editField(world: World, device, reminder, field, changes) {

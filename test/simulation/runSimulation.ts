@@ -21,7 +21,7 @@ const FAULTS = [
 ];
 
 /** People act at least this far apart. */
-function passActionTime(world: World) {
+function advanceByActionTime(world: World) {
   world.passTime(2000 + world.random.getIndex(400));
 }
 
@@ -52,7 +52,7 @@ async function signIn(world: World, device) {
  */
 async function actDuringRequest(world: World, device, request, busyDevices: Set<unknown>) {
   const {random} = world;
-  passActionTime(world);
+  advanceByActionTime(world);
   if (request.method !== 'GET' || random.hasChance(30)) {
     await runUserAction(device, () => actOnPhone(world, device));
     return;
@@ -111,7 +111,7 @@ async function actAndMaybeUndo(world: World, device) {
   const undo = await runUserAction(device, () => actOnPhone(world, device));
   if (!undo || world.random.hasChance(70)) return;
   await device.waitForIdle();
-  passActionTime(world);
+  advanceByActionTime(world);
   await actOnWeb(world);
   await syncDevice(device);
   await runUserAction(device, undo);
@@ -157,7 +157,7 @@ const STEPS = [
 
 async function runStep(world: World) {
   const device = world.random.pickItem(world.devices);
-  passActionTime(world);
+  advanceByActionTime(world);
   await world.random.pickItem(STEPS)(world, device);
   await device.waitForIdle();
   for (const otherDevice of world.devices) await otherDevice.runDueTimers();

@@ -1,6 +1,6 @@
 export * from './api/readDataSummary';
-export type {BackupContent, DataSummary} from './model/backupFormat';
-export {summarizeBackup} from './model/backupFormat';
+export type {BackupContent} from './model/backupFormat';
 export * from './model/createBackup';
+export * from './model/dataSummary';
 export * from './model/readBackup';
 export * from './model/restoreBackup';

@@ -28,6 +28,11 @@ export function getDateParts(date: LocalDate): DateParts {
   return {year, month, day};
 }
 
+export function getTimeParts(time: LocalTime): {hour: number; minute: number} {
+  const [hour = NaN, minute = NaN] = time.split(':').map(Number);
+  return {hour, minute};
+}
+
 /** A `month` past 12 carries into the year. A `day` past the month's end becomes its last day. */
 export function buildLocalDate({year, month, day}: DateParts): LocalDate {
   const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();

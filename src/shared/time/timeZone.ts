@@ -1,5 +1,12 @@
 import {DateTime, IANAZone, SystemZone, type Zone} from 'luxon';
-import {addDays, getDateParts, MINUTE_MS, type LocalDate, type LocalTime} from './localDate';
+import {
+  addDays,
+  getDateParts,
+  getTimeParts,
+  MINUTE_MS,
+  type LocalDate,
+  type LocalTime,
+} from './localDate';
 
 export interface LocalDateTime {
   date: LocalDate;
@@ -26,9 +33,8 @@ function resolveZone(timeZone: string): Zone {
  * gap, and a doubled time takes its first instance.
  */
 export function toTimestamp({date, time}: LocalDateTime, timeZone: string): number {
-  const [hour, minute] = time.split(':').map(Number);
   const dateTime = DateTime.fromObject(
-    {...getDateParts(date), hour, minute},
+    {...getDateParts(date), ...getTimeParts(time)},
     {zone: resolveZone(timeZone)},
   );
   return Math.min(...dateTime.getPossibleOffsets().map(instance => instance.toMillis()));

@@ -5,9 +5,8 @@ import {
   getDisplayed,
   listScheduledTimes,
 } from '../../../../test/alertFixtures';
-import {connectTestDevice} from '../../../../test/createTestDevice';
+import {connectTestDevice, killApp} from '../../../../test/createTestDevice';
 import {createFakeTaskServer} from '../../../../test/fakes/createFakeTaskServer';
-import {createAppRuntime} from '../appRuntime';
 
 /** Returns a connected device at 18:00 that shows the alert of one synced reminder. */
 async function createAlertingDevice() {
@@ -24,11 +23,9 @@ async function createAlertingDevice() {
 
 it('has sent Done to the server when the handler of a killed app resolves', async () => {
   const {server, device, task, notification} = await createAlertingDevice();
-  const {platform} = device;
-  platform.killProcess();
-  platform.notificationScheduler.setAppLauncher(() => createAppRuntime(platform, server.transport));
+  killApp(device);
 
-  await platform.notificationScheduler.emitAction('done', notification.id);
+  await device.platform.notificationScheduler.emitAction('done', notification.id);
 
   expect(server.web.getTask(task.id).done).toBe(true);
 });

@@ -9,12 +9,11 @@ import {
   listScheduledTimes,
   TODAY_AT_SIX,
 } from '../../../../test/alertFixtures';
-import {restartTestDevice} from '../../../../test/createTestDevice';
+import {killApp, restartTestDevice} from '../../../../test/createTestDevice';
 import {findReminder, getOccurrenceKey} from '../../../entities/reminder';
 import {saveSettings} from '../../../entities/settings';
 import {cancelSnooze, snoozeOccurrence} from '../../../features/snooze-reminder';
 import {HOUR_MS} from '../../../shared/time';
-import {createAppRuntime} from '../appRuntime';
 
 /** Returns a device at 18:00 that shows the alert of one reminder. */
 async function createAlertingDevice(timing = {}) {
@@ -23,11 +22,6 @@ async function createAlertingDevice(timing = {}) {
   await advanceTo(device, '2027-01-11 18:00');
   const [notification] = getDisplayed(device);
   return {device, reminder, notification, scheduler: device.platform.notificationScheduler};
-}
-
-function killApp({platform}) {
-  platform.killProcess();
-  platform.notificationScheduler.setAppLauncher(() => createAppRuntime(platform));
 }
 
 const queryRows = (device, sql) => device.platform.sqlDriver.query(sql);
@@ -67,7 +61,7 @@ describe('Done', () => {
   it('has refilled the plan when the handler resolves', async () => {
     const device = await createPermittedDevice();
     const scheduler = device.platform.notificationScheduler;
-    await addReminder(device, {date: '2027-01-11', time: '18:00'}, {alertRepeatMinutes: 5});
+    await addReminder(device, TODAY_AT_SIX, {alertRepeatMinutes: 5});
     await advanceTo(device, '2027-01-11 18:00');
     killApp(device);
     await scheduler.emitAction('done', getDisplayed(device)[0].id);

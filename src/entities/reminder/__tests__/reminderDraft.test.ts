@@ -1,6 +1,6 @@
 import {normalizeTitle, validateDraft} from '..';
 
-const withRule = repeatRule => ({timing: {date: '2027-01-11', time: null, repeatRule}});
+const buildRepeatFields = repeatRule => ({timing: {date: '2027-01-11', time: null, repeatRule}});
 
 it.each([
   ['a blank title', {title: ' \n '}, {title: 'Title required'}],
@@ -11,11 +11,19 @@ it.each([
     {timing: {date: null, time: null, repeatRule: {kind: 'daily'}}},
     {timing: expect.stringContaining('needs a date')},
   ],
-  ['no weekday', withRule({kind: 'weekly', weekdays: []}), {timing: 'Pick at least one weekday.'}],
-  ['day 32', withRule({kind: 'monthly', dayOfMonth: 32}), {timing: 'Enter a day from 1 to 31.'}],
+  [
+    'no weekday',
+    buildRepeatFields({kind: 'weekly', weekdays: []}),
+    {timing: 'Pick at least one weekday.'},
+  ],
+  [
+    'day 32',
+    buildRepeatFields({kind: 'monthly', dayOfMonth: 32}),
+    {timing: 'Enter a day from 1 to 31.'},
+  ],
   [
     '366 days',
-    withRule({kind: 'interval', intervalDays: 366}),
+    buildRepeatFields({kind: 'interval', intervalDays: 366}),
     {timing: 'Enter a number of days from 1 to 365.'},
   ],
 ])('refuses %s', (_description, fields, expectedErrors) => {

@@ -21,7 +21,7 @@ it('deletes only the unsaved copies on the next start', async () => {
 });
 
 it('deletes no file when the references cannot be read', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const device = await createTestDevice();
   const photo = await importPhoto(device);
   await createReminder(device, {title: 'Renew passport'}, [photo]);

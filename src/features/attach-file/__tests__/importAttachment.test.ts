@@ -11,7 +11,6 @@ async function importFile(device, overrides = {}) {
 let device;
 
 beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   device = await createTestDevice();
 });
 
@@ -69,6 +68,9 @@ describe('the size limit', () => {
 });
 
 describe('failures', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterEach(() => jest.restoreAllMocks());
+
   it.each([11, null])('reports a full disk and leaves no file, at size %s', async sizeBytes => {
     device.platform.fileStore.setFreeBytes(4);
 

@@ -1,5 +1,5 @@
 import type {SqlExecutor} from '../../../shared/db';
-import type {DataSummary} from '../model/backupFormat';
+import type {DataSummary} from '../model/dataSummary';
 
 /** Counts what a backup of this phone would hold. */
 export async function readDataSummary(executor: SqlExecutor): Promise<DataSummary> {

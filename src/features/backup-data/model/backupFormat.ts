@@ -9,7 +9,6 @@ import {
   type Reminder,
 } from '../../../entities/reminder';
 import {settingsSchema, type Settings} from '../../../entities/settings';
-import {sumBytes} from '../../../shared/lib';
 
 /** Raise it when an earlier release would misread a new file, and keep reading the old versions. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -104,23 +103,4 @@ export interface BackupRows {
 export interface BackupContent extends BackupRows {
   createdAt: number;
   settings: Settings;
-}
-
-export interface DataSummary {
-  activeCount: number;
-  doneCount: number;
-  completionCount: number;
-  attachmentCount: number;
-  attachmentBytes: number;
-}
-
-export function summarizeBackup({reminders, completions, attachments}: BackupRows): DataSummary {
-  const doneCount = reminders.filter(({state}) => state === 'done').length;
-  return {
-    activeCount: reminders.length - doneCount,
-    doneCount,
-    completionCount: completions.length,
-    attachmentCount: attachments.length,
-    attachmentBytes: sumBytes(attachments),
-  };
 }

@@ -1,7 +1,7 @@
-import type {LocalTime} from '../../../shared/time';
+import {getTimeParts, type LocalTime} from '../../../shared/time';
 
 /** Returns the minutes from DUE to the alert. A date's DUE is the start of its day. */
 export function getAlertOffsetMinutes(hasTime: boolean, defaultAlertTime: LocalTime): number {
-  const [hours = 0, minutes = 0] = defaultAlertTime.split(':').map(Number);
-  return hasTime ? 0 : hours * 60 + minutes;
+  const {hour, minute} = getTimeParts(defaultAlertTime);
+  return hasTime ? 0 : hour * 60 + minute;
 }

@@ -2,12 +2,12 @@ import {SignInError, TaskServerError} from '../../../shared/api';
 import {describeSignInFailure} from '../model/describeSignInFailure';
 import {EMPTY_SIGN_IN_VALUES, validateSignInValues} from '../model/signInForm';
 
-const validate = values =>
+const validateValues = values =>
   validateSignInValues({...EMPTY_SIGN_IN_VALUES, address: 'tasks.example.org', ...values});
 
 describe('validateSignInValues', () => {
   it('reports every empty field at once', () => {
-    expect(Object.keys(validate({address: ' '}).errors)).toEqual([
+    expect(Object.keys(validateValues({address: ' '}).errors)).toEqual([
       'address',
       'username',
       'password',
@@ -15,11 +15,15 @@ describe('validateSignInValues', () => {
   });
 
   it('refuses http outside the local network', () => {
-    expect(validate({address: 'http://example.org'}).errors.address).toMatch(/^Use https/);
+    expect(validateValues({address: 'http://example.org'}).errors.address).toMatch(/^Use https/);
   });
 
   it('removes spaces from the username and the code, but not from the password', () => {
-    const {request} = validate({username: ' demo ', password: ' a b ', twoFactorCode: '123 456'});
+    const {request} = validateValues({
+      username: ' demo ',
+      password: ' a b ',
+      twoFactorCode: '123 456',
+    });
 
     expect(request.login).toMatchObject({
       username: 'demo',
@@ -29,7 +33,7 @@ describe('validateSignInValues', () => {
   });
 
   it.each([' tk_abc\n', 'Bearer tk_abc', 'tk_a\nbc'])('reads the pasted token %j', token => {
-    expect(validate({authKind: 'token', token}).request.login.token).toBe('tk_abc');
+    expect(validateValues({authKind: 'token', token}).request.login.token).toBe('tk_abc');
   });
 });
 

@@ -1,6 +1,7 @@
 import {
   addDays,
   findWeekdayOnOrAfter,
+  getTimeParts,
   HOUR_MS,
   MINUTE_MS,
   toLocalDateTime,
@@ -27,8 +28,7 @@ export function addDuration(durationMs: number, {now, timeZone}: ParseContext): 
   while (toTimestamp(toLocalDateTime(timestamp, timeZone), timeZone) < earliest)
     timestamp += MINUTE_MS;
   const {date, time} = toLocalDateTime(timestamp, timeZone);
-  const [hour = 0, minute = 0] = time.split(':').map(Number);
-  return {date: {type: 'date', date}, time: {hour, minute, isAmbiguous: false}};
+  return {date: {type: 'date', date}, time: {...getTimeParts(time), isAmbiguous: false}};
 }
 
 function parseDuration([count = '', unit = '']: string[], context: ParseContext): PhraseMeaning {

@@ -11,6 +11,7 @@ import {
   findWeekdayOnOrAfter,
   getDateParts,
   getNextDateOfTime,
+  getTimeParts,
   getWeekday,
   toLocalDateTime,
   type LocalDate,
@@ -58,7 +59,7 @@ function resolveTime(
     if (period === undefined) return null;
     if (!isDueToday || TIME_BY_PERIOD[period] > currentTime) return TIME_BY_PERIOD[period];
     // "Tonight", typed at 21:10, is the next full hour.
-    const nextHour = Number(currentTime.slice(0, 2)) + 1;
+    const nextHour = getTimeParts(currentTime).hour + 1;
     return nextHour < 24 ? formatLocalTime(nextHour, 0) : '23:59';
   }
 

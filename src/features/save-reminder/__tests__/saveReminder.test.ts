@@ -1,24 +1,19 @@
 import {createReminder, editReminder, InvalidDraftError} from '..';
 import {createTestDevice} from '../../../../test/createTestDevice';
 import {
+  buildEdit,
   completeOccurrence,
   createReminderWithFile,
   createTimedReminder,
 } from '../../../../test/reminderFactory';
 import {listAttachments} from '../../../entities/attachment';
 import {
-  buildDraft,
   EMPTY_TIMING,
   findReminder,
   purgeReminder,
   selectReminders,
   updateReminderFields,
 } from '../../../entities/reminder';
-
-function buildEdit(reminder, changes) {
-  const initialDraft = buildDraft(reminder, 'Europe/London');
-  return {reminderId: reminder.id, initialDraft, draft: {...initialDraft, ...changes}};
-}
 
 it('makes a date-only reminder due at 23:59:59', async () => {
   const device = await createTestDevice({timeZone: 'Europe/Berlin'});
