@@ -162,6 +162,7 @@ export const REPEAT_RULES: readonly GrammarRule[] = [
     // "every 5 May": the date that follows is a phrase of its own.
     pattern: `every(?= (?:\\d{1,2}(?:st|nd|rd|th)? (?:of )?${MONTH}|${MONTH} \\d))`,
     parse: () => ({repeat: 'yearly'}),
+    positions: ['beforePhrase'],
   },
   {
     // No rule can express "every first Monday".

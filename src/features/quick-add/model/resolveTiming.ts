@@ -102,12 +102,20 @@ function resolveDate(value: DateValue, earliestDate: LocalDate): LocalDate {
   }
 }
 
-function resolveRule(repeat: PhraseMeaning['repeat'], date: LocalDate): RepeatRule | null {
+/** `dayOffset` moves the named weekdays. `date` has already been moved. */
+function resolveRule(
+  repeat: PhraseMeaning['repeat'],
+  date: LocalDate,
+  dayOffset: number,
+): RepeatRule | null {
   const {month, day: dayOfMonth} = getDateParts(date);
   if (repeat === undefined || repeat === 'unsupported' || repeat === 'compound') return null;
   if (repeat === 'weekly') return {kind: 'weekly', weekdays: [getWeekday(date)]};
   if (repeat === 'monthly') return {kind: 'monthly', dayOfMonth};
-  return repeat === 'yearly' ? {kind: 'yearly', month, dayOfMonth} : normalizeRepeatRule(repeat);
+  if (repeat === 'yearly') return {kind: 'yearly', month, dayOfMonth};
+  if (repeat.kind !== 'weekly') return repeat;
+  const weekdays = repeat.weekdays.map(weekday => (weekday + dayOffset) % 7);
+  return normalizeRepeatRule({kind: 'weekly', weekdays});
 }
 
 /** Combines the parts into the first matching date and time that is still ahead. */
@@ -125,7 +133,7 @@ export function resolveTiming(meaning: PhraseMeaning, context: ParseContext): Ti
   const date = dateValue
     ? addDays(resolveDate(dateValue, addDays(earliestDate, -dayOffset)), dayOffset)
     : earliestDate;
-  const repeatRule = resolveRule(repeat, date);
+  const repeatRule = resolveRule(repeat, date, dayOffset);
 
   // A repeat on the 31st starts with a shorter month's last day, unless a start date was named.
   const takesDayFromDate =

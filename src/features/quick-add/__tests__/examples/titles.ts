@@ -84,6 +84,7 @@ export const PLAIN_TITLES = `
   Notes from yesterday
   Receipt 3/4/2020
   Party 31 feb
+  Party every 31 feb
   Meet at 25:00
   Check every window
   Get a second opinion
