@@ -22,7 +22,7 @@ const FAULTS = [
 
 /** People act at least this far apart. */
 function advanceByActionTime(world: World) {
-  world.passTime(2000 + world.random.getIndex(400));
+  world.advanceTime(2000 + world.random.getIndex(400));
 }
 
 async function syncDevice(device) {
@@ -147,7 +147,9 @@ const STEPS = [
   ...Array(7).fill(actOnWeb),
   ...Array(6).fill((_, device) => syncDevice(device)),
   ...Array(5).fill(toggleNetwork),
-  ...Array(3).fill(world => world.passTime(world.random.pickItem([5000, MINUTE_MS, 9 * HOUR_MS]))),
+  ...Array(3).fill(world =>
+    world.advanceTime(world.random.pickItem([5000, MINUTE_MS, 9 * HOUR_MS])),
+  ),
   scheduleKill,
   scheduleKill,
   toggleArchive,
@@ -186,7 +188,7 @@ async function runUntilIdle(world: World) {
     return send();
   };
   world.server.web.updateProject(world.sideProjectId, {is_archived: false});
-  world.passTime(10 * MINUTE_MS);
+  world.advanceTime(10 * MINUTE_MS);
   for (const device of world.devices) {
     device.statementsUntilKill = Infinity;
     device.sqlite.subscribe(sql => {
@@ -203,7 +205,7 @@ async function runUntilIdle(world: World) {
 
   for (let roundIndex = 0; roundIndex < MAX_SETTLING_ROUNDS; roundIndex++) {
     // Before version 2.4, a poll lists the changes of the last 14 hours or more.
-    world.passTime(roundIndex === 2 ? 20 * HOUR_MS : MINUTE_MS);
+    world.advanceTime(roundIndex === 2 ? 20 * HOUR_MS : MINUTE_MS);
     activityCount = 0;
     requestCount = 0;
     for (const device of world.devices) {

@@ -62,7 +62,7 @@ export async function createWorld(seed: number) {
     ),
 
     getTimestamp: () => now,
-    passTime: (durationMs: number) => (now += durationMs),
+    advanceTime: (durationMs: number) => (now += durationMs),
     createVersion: () => ++versionCount,
     findItem: (title: string) => items.get(parseItemId(title)),
 
