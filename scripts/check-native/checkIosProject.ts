@@ -9,7 +9,7 @@ const USAGE_DESCRIPTION_KEYS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
-const REQUEST_HANDLER_CLASS = 'NonRedirectingRequestHandler';
+const REQUEST_HANDLER_CLASS = 'AppRequestHandler';
 
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;

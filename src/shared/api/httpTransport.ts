@@ -55,8 +55,7 @@ export function createAxiosTransport({
         responseType: 'text',
         signal: abortController.signal,
         validateStatus: null,
-        // XMLHttpRequest ignores this. HttpClientPolicy.kt and NonRedirectingRequestHandler.m
-        // enforce it on the phones.
+        // XMLHttpRequest ignores this. HttpClientPolicy.kt and AppRequestHandler.m enforce it.
         maxRedirects: 0,
         // Turns the platform's cookie jar off. The refresh token belongs in the keystore.
         withCredentials: false,
