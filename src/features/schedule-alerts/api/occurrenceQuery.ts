@@ -5,7 +5,7 @@ import type {ZoneOffsets} from '../lib/zoneOffsets';
 import type {AlertContext} from '../model/alert';
 import {ALERTING_CONDITION} from './alertSources';
 
-/** The last time that a `LocalDate` can express. */
+/** The last day that a `LocalDate` can express. */
 const MAX_WALL_CLOCK = Date.UTC(9999, 11, 31);
 
 export interface OccurrenceQuery {
@@ -75,6 +75,7 @@ export function buildOccurrenceSql(query: OccurrenceQuery, context: AlertContext
     const dates = listRuleDates(rule, firstDate, lastAlertedDate).filter(date => date <= lastDate);
     if (dates.length === 0) return [];
     const ruleText = bindText(JSON.stringify(rule));
+    // An interval counts from each reminder's own due date, so `ruleWallClock` shifts its dates.
     const periodMs = (rule.kind === 'interval' ? rule.intervalDays : 1) * DAY_MS;
     return dates.map(date => `(${ruleText}, ${getUtcMidnight(date)}, ${periodMs})`);
   });
