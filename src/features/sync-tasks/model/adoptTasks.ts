@@ -1,4 +1,4 @@
-import {selectReminders, updateReminderFields} from '../../../entities/reminder';
+import {getScheduleKey, selectReminders, updateReminderFields} from '../../../entities/reminder';
 import {findSyncOperation, selectSyncOperations} from '../../../entities/sync-operation';
 import type {RemoteTask} from '../../../shared/api';
 import {buildPlaceholders, type SqlExecutor} from '../../../shared/db';
@@ -37,16 +37,43 @@ async function listUnknownCreates(transaction: SqlExecutor): Promise<Candidate[]
   });
 }
 
+function isEditedTask({createdAt, updatedAt}: RemoteTask): boolean {
+  return updatedAt > createdAt;
+}
+
+function decodeUnseenTask(task: RemoteTask, timeZone: string): SyncedValues {
+  return decodeTask(buildTaskSnapshot(task, null, timeZone), timeZone);
+}
+
+/** Returns the notes by which a renamed task among `tasks` could be recognized. */
+async function listEditedTaskNotes(
+  transaction: SqlExecutor,
+  tasks: readonly RemoteTask[],
+  timeZone: string,
+): Promise<string[]> {
+  const editedTasks = tasks.filter(isEditedTask);
+  if (editedTasks.length === 0) return [];
+  // Decoding parses each description, and most phones have no reminder to compare it with.
+  const rows = await transaction.query(
+    "SELECT 1 FROM reminders WHERE remote_id IS NULL AND notes <> '' LIMIT 1",
+  );
+  if (rows.length === 0) return [];
+  return editedTasks.map(task => decodeUnseenTask(task, timeZone).notes).filter(Boolean);
+}
+
 /** The phone that made a backup may have uploaded its unlinked reminders afterwards. */
 async function listRestoredCreates(
-  {clockOffsetMs}: SyncContext,
+  {services, clockOffsetMs}: SyncContext,
   transaction: SqlExecutor,
   tasks: readonly RemoteTask[],
 ): Promise<Candidate[]> {
+  const titles = tasks.map(({title}) => title);
+  const notes = await listEditedTaskNotes(transaction, tasks, services.getTimeContext().timeZone);
   const reminders = await selectReminders(
     transaction,
-    `WHERE remote_id IS NULL AND title IN (${buildPlaceholders(tasks.length)})`,
-    tasks.map(({title}) => title),
+    `WHERE remote_id IS NULL AND (title IN (${buildPlaceholders(titles.length)})
+                                  OR notes IN (${buildPlaceholders(notes.length)}))`,
+    [...titles, ...notes],
   );
   const candidates: Candidate[] = [];
   for (const reminder of reminders) {
@@ -59,23 +86,33 @@ async function listRestoredCreates(
   return candidates;
 }
 
-/** Among candidates of one title, prefers the one whose notes and schedule also match. */
-function findCandidate(candidates: Candidate[], task: RemoteTask, timeZone: string) {
-  const matches = candidates.filter(
-    ({values, sentAt, highestTaskId}) =>
-      values.title === task.title &&
-      task.createdAt >= sentAt - CLOCK_TOLERANCE_MS &&
-      task.id > highestTaskId,
+/** A restored reminder's task can have another title. A schedule alone identifies nothing. */
+function isRenamedCopy({values, isExact}: Candidate, remote: SyncedValues): boolean {
+  return (
+    !isExact &&
+    values.notes !== '' &&
+    values.notes === remote.notes &&
+    getScheduleKey(values.schedule) === getScheduleKey(remote.schedule)
   );
-  if (matches.length === 0) return undefined;
-  const remote = decodeTask(buildTaskSnapshot(task, null, timeZone), timeZone);
-  const isEdited = task.updatedAt > task.createdAt;
+}
+
+/** Prefers a candidate with the task's title, and of those, one whose notes and schedule match. */
+function findCandidate(candidates: Candidate[], task: RemoteTask, timeZone: string) {
+  const earlierCandidates = candidates.filter(
+    ({sentAt, highestTaskId}) =>
+      task.createdAt >= sentAt - CLOCK_TOLERANCE_MS && task.id > highestTaskId,
+  );
+  if (earlierCandidates.length === 0) return undefined;
+  const matches = earlierCandidates.filter(({values}) => values.title === task.title);
+  const remote = decodeUnseenTask(task, timeZone);
+  const isEdited = isEditedTask(task);
   return (
     matches.find(
       ({values}) => isSameValue('notes', values, remote) && isSameValue('schedule', values, remote),
     ) ??
     // A task that was never edited and differs from the request was made by someone else.
-    matches.find(({isExact}) => isEdited || !isExact)
+    matches.find(({isExact}) => isEdited || !isExact) ??
+    earlierCandidates.find(candidate => isEdited && isRenamedCopy(candidate, remote))
   );
 }
 
