@@ -1,5 +1,5 @@
 export {createAxiosTransport} from './httpTransport';
-export type {HttpRequest, HttpResponse, HttpTransport} from './httpTransport';
+export type {HttpRequest, HttpTransport} from './httpTransport';
 export {parseServerAddress} from './serverAddress';
 export * from './signInError';
 export type * from './taskServerClient';

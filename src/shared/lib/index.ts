@@ -1,5 +1,6 @@
 export {v4 as createUuid} from 'uuid';
 export * from './coalescedTask';
+export * from './escapeHtml';
 export * from './groupBy';
 export * from './isSameJson';
 export * from './logError';

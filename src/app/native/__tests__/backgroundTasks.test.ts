@@ -1,7 +1,7 @@
+import {flushEvents} from './flushEvents';
 import {loadOnPlatform} from './loadOnPlatform';
 
 const taskId = 'react-native-background-fetch';
-const flushEvents = () => new Promise(setImmediate);
 
 /** Runs the adapter on the library's real JavaScript. */
 function createDevice() {

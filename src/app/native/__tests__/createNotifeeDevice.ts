@@ -6,7 +6,7 @@ const EXACT_ALARM_TYPES = [2, 3, 4];
 
 /** A stateful fake of notifee's native module, as its Java and Objective-C sources behave. */
 function createNativeModule(system, apiLevel) {
-  const getSettings = async () => ({
+  const buildNotificationSettings = async () => ({
     authorizationStatus: system.authorizationStatus,
     android: {alarm: system.canScheduleExactAlarms ? 1 : 0},
   });
@@ -15,10 +15,10 @@ function createNativeModule(system, apiLevel) {
     ANDROID_API_LEVEL: apiLevel,
     addListener() {},
     removeListeners() {},
-    getNotificationSettings: getSettings,
+    getNotificationSettings: buildNotificationSettings,
     async requestPermission() {
       system.authorizationStatus = system.promptResult;
-      return getSettings();
+      return buildNotificationSettings();
     },
     createChannel: async channel => system.channels.push(channel),
     setNotificationCategories: async categories => (system.categories = categories),

@@ -1,6 +1,5 @@
+import {flushEvents} from './flushEvents';
 import {loadOnPlatform} from './loadOnPlatform';
-
-const flushEvents = () => new Promise(setImmediate);
 
 /** Runs the adapter on the library's real JavaScript, which on iOS is what polls a Google host. */
 function createDevice(state) {

@@ -7,6 +7,7 @@ import {
   type Notification,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {escapeHtml} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import type {NotificationRequest} from '../../../shared/platform';
 
@@ -27,18 +28,14 @@ const ACTIONS = [
 export const REMINDER_CATEGORY: IOSNotificationCategory = {id: 'reminder', actions: ACTIONS};
 
 /** Android parses notification text as HTML. */
-function escapeHtml(text: string): string {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('\n', '<br>');
+function convertTextToHtml(text: string): string {
+  return escapeHtml(text).replaceAll('\n', '<br>');
 }
 
 function buildAndroidContent({title, body, target, fireAt}: NotificationRequest): Notification {
-  const text = escapeHtml(body);
+  const text = convertTextToHtml(body);
   return {
-    title: escapeHtml(title),
+    title: convertTextToHtml(title),
     body: text,
     android: {
       channelId: ALERT_CHANNEL.id,

@@ -7,6 +7,7 @@ import {
   type RepeatRule,
 } from '../../../entities/reminder';
 import type {RemoteTask} from '../../../shared/api';
+import {isSameJson} from '../../../shared/lib';
 import {
   addDays,
   DAY_MS,
@@ -29,7 +30,7 @@ interface PreviousDue extends DueDateTime {
 }
 
 function hasSameLink({task}: TaskSnapshot, link: RepeatLink): boolean {
-  return JSON.stringify(findValidLink(task)) === JSON.stringify(link);
+  return isSameJson(findValidLink(task), link);
 }
 
 /** Returns the due date before the completion: as last seen, or else as the link has it. */

@@ -1,9 +1,9 @@
 import {Parser} from 'htmlparser2';
 import {z} from 'zod';
 import {normalizeRepeatRule, repeatRuleSchema, type RepeatRule} from '../../../entities/reminder';
+import {escapeHtml} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import type {LocalDate, LocalTime} from '../../../shared/time';
-import {escapeHtml} from './notes-html/notesToHtml';
 
 /** The part of a repeat that the server's fields cannot hold. docs/sync.md gives the format. */
 export interface RepeatLink {

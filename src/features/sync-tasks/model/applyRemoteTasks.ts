@@ -12,6 +12,7 @@ import {
 } from '../../../entities/sync-operation';
 import type {RemoteTask} from '../../../shared/api';
 import {buildPlaceholders, type SqlExecutor} from '../../../shared/db';
+import {isSameJson} from '../../../shared/lib';
 import {unlinkReminders} from '../api/linkRepository';
 import {replaceProjects} from '../api/projectRepository';
 import {decodeTask} from '../lib/decodeTask';
@@ -97,7 +98,7 @@ function isUpToDate(context: SyncContext, {reminder, operation}: QueuedReminder,
     !operation?.changes.isRestored &&
     reminder.isAccessible === isAccessible &&
     reminder.isReadOnly === isReadOnly &&
-    JSON.stringify(parseBaseSnapshot(reminder)?.task) === JSON.stringify(task)
+    isSameJson(parseBaseSnapshot(reminder)?.task, task)
   );
 }
 

@@ -25,7 +25,7 @@ import {
 } from '../../../entities/sync-operation';
 import type {RemoteTask} from '../../../shared/api';
 import type {SqlExecutor} from '../../../shared/db';
-import {createUuid} from '../../../shared/lib';
+import {createUuid, isSameJson} from '../../../shared/lib';
 import {insertConflictTexts} from '../api/conflictTextRepository';
 import {mergeReminder, type MergeResult} from './mergeReminder';
 import {parseSentWrite} from './sentWrite';
@@ -82,14 +82,12 @@ async function saveDifferences(
   fields: Partial<Reminder>,
   operation: SyncOperation | null,
 ): Promise<QueuedReminder> {
-  const isSame = (first: unknown, second: unknown) =>
-    JSON.stringify(first) === JSON.stringify(second);
   const {reminder} = previous;
   const changedEntries = Object.entries(fields).filter(
-    ([field, value]) => !isSame(value, reminder[field as keyof Reminder]),
+    ([field, value]) => !isSameJson(value, reminder[field as keyof Reminder]),
   );
   await updateReminderFields(transaction, reminder.id, Object.fromEntries(changedEntries));
-  if (!isSame(operation, previous.operation)) {
+  if (!isSameJson(operation, previous.operation)) {
     await (operation
       ? saveSyncOperation(transaction, operation)
       : deleteSyncOperation(transaction, reminder.id));

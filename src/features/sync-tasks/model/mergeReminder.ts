@@ -147,7 +147,7 @@ function isReopenedBy(versions: Versions, values: SyncedValues): boolean {
   const {base, local, remoteSnapshot} = versions;
   if (!local.isDone) return false;
   if (values.isDone) return isCompletedAgain(versions);
-  // A repeat that is to-do again has advanced, and its Completion stands.
+  // A repeat that is to-do again has advanced, and its Completion is kept.
   return base?.values.isDone === true || !isRepeatingTask(remoteSnapshot.task);
 }
 

@@ -1,4 +1,5 @@
 import {getSchedule, type Reminder, type Schedule} from '../../../entities/reminder';
+import {isSameJson} from '../../../shared/lib';
 import type {SyncedField} from '../../../entities/sync-operation';
 
 /** The four fields that merge independently. Due date, time and repeat are one of them. */
@@ -15,7 +16,7 @@ export function getSyncedValues(reminder: Reminder): SyncedValues {
 }
 
 export function isSameRule(first: Schedule, second: Schedule): boolean {
-  return JSON.stringify(first.repeatRule) === JSON.stringify(second.repeatRule);
+  return isSameJson(first.repeatRule, second.repeatRule);
 }
 
 /** Compares wall-clock values where a schedule has them, so the result is the same in every zone. */

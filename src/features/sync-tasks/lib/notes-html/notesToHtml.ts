@@ -1,15 +1,12 @@
+import {escapeHtml} from '../../../../shared/lib';
 import {alignLines} from './alignLines';
+import {groupLines, type LineGroup} from './groupLines';
 import {findInnermost, joinBlocks, sliceThrough, type Container, type HtmlBlock} from './htmlBlock';
 import {convertHtmlToNotes, PRESERVED_SPACE_STYLE} from './htmlToNotes';
-import {placeLines, type LineGroup} from './placeLines';
 import {splitIntoBlocks, type SourceBlock} from './splitIntoBlocks';
 
 /** `index` is that of the nearest source block at or before this one. */
 type OutputBlock = HtmlBlock & {index: number};
-
-export function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
-}
 
 function buildParagraph(line: string): string {
   return `<p>${escapeHtml(line)}</p>`;
@@ -85,7 +82,7 @@ function restoreEmptyCell(blocks: OutputBlock[], {containers, index}: SourceBloc
 
 function applyNotesToHtml(notes: string, originalHtml: string): string {
   const sourceBlocks = splitIntoBlocks(originalHtml);
-  const blocks = buildBlocks(placeLines(alignLines(notes, sourceBlocks)));
+  const blocks = buildBlocks(groupLines(alignLines(notes, sourceBlocks)));
   for (const block of sourceBlocks) {
     if (block.lines.length === 0) restoreBlock(blocks, block, block.containers.at(-1));
     else restoreEmptyCell(blocks, block);

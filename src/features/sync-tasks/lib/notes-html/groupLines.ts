@@ -44,7 +44,7 @@ function createSiblingItem(marker: ListMarker, {previous, next}: Neighbors): Con
   return null;
 }
 
-function placeAddedLine(text: string, neighbors: Neighbors): LineGroup {
+function createAddedGroup(text: string, neighbors: Neighbors): LineGroup {
   const marker = parseListMarker(text);
   const itemContainers = marker && createSiblingItem(marker, neighbors);
   if (itemContainers) {
@@ -58,12 +58,12 @@ function placeAddedLine(text: string, neighbors: Neighbors): LineGroup {
   return {containers, block: undefined, lines: [text]};
 }
 
-function placeLine({text, source}: NotesLine, neighbors: Neighbors): LineGroup {
-  if (!source) return placeAddedLine(text, neighbors);
+function createGroup({text, source}: NotesLine, neighbors: Neighbors): LineGroup {
+  if (!source) return createAddedGroup(text, neighbors);
   const {block, item} = source;
   const isMovedIntoTable =
     !findInnermost(block.containers, /^table$/) && findEnclosingCell(neighbors) !== null;
-  if (isMovedIntoTable) return placeAddedLine(text, neighbors);
+  if (isMovedIntoTable) return createAddedGroup(text, neighbors);
 
   if (item) {
     item.marker = parseListMarker(text) ?? undefined;
@@ -77,7 +77,7 @@ function placeLine({text, source}: NotesLine, neighbors: Neighbors): LineGroup {
 }
 
 /** Puts a line that has a source into the same elements, and an added line beside its neighbors. */
-export function placeLines(lines: readonly NotesLine[]): LineGroup[] {
+export function groupLines(lines: readonly NotesLine[]): LineGroup[] {
   const groups: LineGroup[] = [];
   for (const [index, line] of lines.entries()) {
     const previousGroup = groups.at(-1);
@@ -91,7 +91,7 @@ export function placeLines(lines: readonly NotesLine[]): LineGroup[] {
       previous: previousGroup?.containers ?? [],
       next: nextBlock?.containers ?? [],
     };
-    groups.push(placeLine(line, neighbors));
+    groups.push(createGroup(line, neighbors));
   }
   return groups;
 }

@@ -1,0 +1,1 @@
+export const flushEvents = () => new Promise(setImmediate);
