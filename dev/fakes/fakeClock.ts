@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Clock} from '../../src/shared/platform';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** The same time, with timers that belong to the operating system and survive `cancelAppTimers`. */
   operatingSystemClock: Clock;
   /** Runs due timers in order, and lets each one's promise chain finish before the next. */

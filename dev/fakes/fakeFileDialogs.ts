@@ -15,7 +15,7 @@ export interface FakePickedFile {
   sizeBytes?: number | null;
 }
 
-export interface FakePicker extends FilePicker, PhotoPicker {
+interface FakePicker extends FilePicker, PhotoPicker {
   /** Queues the next result. An Error rejects the call. With an empty queue, the user cancels. */
   enqueueResult(result: FakePickedFile | Error): void;
 }
@@ -47,13 +47,13 @@ export function createFakePicker(fileStore: FakeFileStore): FakePicker {
   };
 }
 
-export interface SavedFile {
+interface SavedFile {
   fileName: string;
   mimeType: string;
   content: Uint8Array;
 }
 
-export interface FakeSaveDialog extends SaveDialog {
+interface FakeSaveDialog extends SaveDialog {
   savedFiles: SavedFile[];
   cancelNextSave(): void;
 }

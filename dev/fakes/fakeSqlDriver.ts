@@ -19,7 +19,7 @@ export interface StatementFilter {
   skipCount?: number;
 }
 
-export interface FakeSqlDriver extends SqlDriver {
+interface FakeSqlDriver extends SqlDriver {
   getCounters(): SqlCounters;
   resetCounters(): void;
   /** Calls `listener` before each statement. Returns a function that unsubscribes. */

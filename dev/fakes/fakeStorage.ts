@@ -1,6 +1,6 @@
 import type {CredentialStore, KeyValueStore} from '../../src/shared/platform';
 
-export interface FakeKeyValueStore extends KeyValueStore {
+interface FakeKeyValueStore extends KeyValueStore {
   items: Map<string, string>;
   failNextWrite(): void;
 }

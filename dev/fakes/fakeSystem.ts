@@ -32,7 +32,7 @@ export function createFakeNetworkMonitor(): FakeNetworkMonitor {
   };
 }
 
-export interface FakeBackgroundTasks extends BackgroundTasks {
+interface FakeBackgroundTasks extends BackgroundTasks {
   isEnabled(): boolean;
   /** Performs one periodic run. It does nothing while runs are disabled. */
   runTask(): Promise<void>;
@@ -66,7 +66,7 @@ export function createFakeHaptics(): Haptics & {effects: HapticEffect[]} {
   };
 }
 
-export interface FakeRegionalSettingsProvider extends RegionalSettingsProvider {
+interface FakeRegionalSettingsProvider extends RegionalSettingsProvider {
   updateRegionalSettings(changes: Partial<RegionalSettings>): void;
 }
 

@@ -2,7 +2,7 @@ import {foldSearchText} from '../../../shared/lib';
 import type {SqlRow, SqlValue} from '../../../shared/platform';
 import type {Reminder} from '../model/reminder';
 
-export type ReminderField = keyof Reminder;
+type ReminderField = keyof Reminder;
 
 const COLUMN_BY_FIELD: Record<ReminderField, string> = {
   id: 'id',

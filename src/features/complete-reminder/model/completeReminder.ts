@@ -21,7 +21,7 @@ import {enqueueLocalChange} from '../../../entities/sync-operation';
 import {createUuid, isSameJson} from '../../../shared/lib';
 import type {AppServices} from '../../../shared/services';
 
-export interface CompletionRequest {
+interface CompletionRequest {
   reminderId: string;
   /** From `getOccurrenceKey`. It makes a repeated request harmless. */
   occurrenceKey: string;
@@ -29,7 +29,7 @@ export interface CompletionRequest {
   isUndoable?: boolean;
 }
 
-export interface CompletionResult {
+interface CompletionResult {
   completion: Completion;
   previousReminder: Reminder;
   /** Null for a one-off reminder. */

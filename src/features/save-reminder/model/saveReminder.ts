@@ -34,7 +34,7 @@ export class InvalidDraftError extends Error {
   }
 }
 
-export interface ReminderEdit {
+interface ReminderEdit {
   reminderId: string;
   /** The draft as the editor opened it. Only fields that differ from it are written. */
   initialDraft: ReminderDraft;

@@ -3,7 +3,7 @@ import {logError} from '../../../shared/lib';
 import type {NotificationScheduler} from '../../../shared/platform';
 import type {AppServices} from '../../../shared/services';
 
-export interface SnoozeRequest {
+interface SnoozeRequest {
   reminderId: string;
   /** From `getOccurrenceKey`. A snooze of a completed or moved occurrence has no effect. */
   occurrenceKey: string;

@@ -4,7 +4,7 @@ import type {
   SystemSettingsScreen,
 } from '../../../shared/platform';
 
-export type AlertReadiness = 'ready' | 'delayed' | 'blocked';
+type AlertReadiness = 'ready' | 'delayed' | 'blocked';
 
 export interface SystemControl {
   setting: SystemSettingsScreen;

@@ -1,6 +1,6 @@
 import {find} from 'linkifyjs';
 
-export interface NotesSegment {
+interface NotesSegment {
   text: string;
   /** Set for a web address. */
   url?: string;
