@@ -14,7 +14,7 @@ interface XcodeObject {
   buildSettings?: Record<string, string | number | undefined>;
 }
 
-export interface XcodeProject {
+interface XcodeProject {
   /** The absolute path of each file in the project's groups, without those that CocoaPods writes. */
   filePaths: string[];
   /** The names of the files that are copied into the app bundle. */

@@ -6,7 +6,7 @@ import {
 import type {SqlExecutor} from '../../../shared/db';
 import {listConflictTexts, type ConflictText} from '../api/conflictTextRepository';
 
-export interface ReminderSyncDetails {
+interface ReminderSyncDetails {
   projectTitle: string | null;
   /** Set while the reminder shows the error badge. */
   failure: (OperationFailure & {operation: SyncOperationKind}) | null;
