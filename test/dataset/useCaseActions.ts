@@ -15,7 +15,7 @@ import type {TestDevice} from '../createTestDevice';
 import {completeOccurrence, createTimedReminder} from '../reminderFactory';
 
 /** Prepares a device, and returns the work to measure, with the alerts and reads that follow it. */
-export type UseCaseAction = (device: TestDevice) => Promise<() => Promise<unknown>>;
+type UseCaseAction = (device: TestDevice) => Promise<() => Promise<unknown>>;
 
 export function readActiveList(services: AppServices, searchText = '') {
   return readActiveWindow(services, parseSearchTerms(searchText), FIRST_WINDOW_REQUEST);

@@ -3,7 +3,7 @@ export type LocalDate = string;
 /** A wall-clock time, as `HH:mm`. */
 export type LocalTime = string;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 to 12. */
   month: number;

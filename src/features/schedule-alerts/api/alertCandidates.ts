@@ -16,7 +16,7 @@ import type {AlertSeries} from '../model/reminderAlerts';
 import {ALERTING_CONDITION} from './alertSources';
 import {buildOccurrenceSql, type OccurrenceQuery} from './occurrenceQuery';
 
-export interface CandidateQuery extends Pick<OccurrenceQuery, 'repeatRules' | 'zoneOffsets'> {
+interface CandidateQuery extends Pick<OccurrenceQuery, 'repeatRules' | 'zoneOffsets'> {
   series: AlertSeries;
   /** Omits the reminders that have no alert by this time. */
   horizon: number;

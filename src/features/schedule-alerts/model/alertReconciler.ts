@@ -2,7 +2,7 @@ import {createCoalescedTask, logError, type CoalescedTask} from '../../../shared
 import type {AppServices} from '../../../shared/services';
 import {reconcileAlerts} from './reconcileAlerts';
 
-export interface AlertReconciler extends CoalescedTask {
+interface AlertReconciler extends CoalescedTask {
   /** The permission prompt appears only in the foreground. */
   setForeground(isForeground: boolean): void;
 }

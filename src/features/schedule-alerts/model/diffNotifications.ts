@@ -14,7 +14,7 @@ const DELIVERY_TIMEOUT_AFTER_LOSS_MS = 5000;
 /** Android discards new notifications of an app that already shows 50. */
 const MAX_DISPLAYED_COUNT = 40;
 
-export interface TriggerDiffInput {
+interface TriggerDiffInput {
   plan: readonly PlanEntry[];
   /** Open alerts whose time has come, and that the system has not delivered. */
   lateAlerts: readonly ReminderAlert[];

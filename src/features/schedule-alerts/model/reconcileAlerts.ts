@@ -17,13 +17,13 @@ import {MAX_TRIGGER_COUNT, planAlerts} from './planAlerts';
 import {findOpenAlert} from './reminderAlerts';
 import {takeSkippedAlerts} from './takeSkippedAlerts';
 
-export interface ReconcileOptions {
+interface ReconcileOptions {
   isForeground: boolean;
   /** Writes unchanged triggers too, because a listed trigger can have lost its alarm. */
   overwritesAll: boolean;
 }
 
-export interface ReconcileResult {
+interface ReconcileResult {
   plannedCount: number;
   /** The number of triggers that the system refused. */
   failedCount: number;
