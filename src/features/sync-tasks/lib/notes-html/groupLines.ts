@@ -37,8 +37,8 @@ function createSiblingItem(marker: ListMarker, {previous, next}: Neighbors): Con
   for (const containers of [previous, next]) {
     const index = containers.map(container => container.marker?.style).lastIndexOf(marker.style);
     if (index < 0) continue;
-    const isChecklist = marker.isChecked !== undefined;
-    const attributes: Container['attributes'] = isChecklist ? {'data-type': 'taskItem'} : {};
+    const hasCheckboxes = marker.isChecked !== undefined;
+    const attributes: Container['attributes'] = hasCheckboxes ? {'data-type': 'taskItem'} : {};
     return [...containers.slice(0, index), {tagName: 'li', attributes, marker}];
   }
   return null;
