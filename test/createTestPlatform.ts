@@ -10,6 +10,7 @@ import {createFakeCredentialStore, createFakeKeyValueStore} from '../dev/fakes/f
 import {
   createFakeBackgroundTasks,
   createFakeHaptics,
+  createFakeKeyboardMonitor,
   createFakeNetworkMonitor,
   createFakeRegionalSettingsProvider,
   createFakeSystemAppearance,
@@ -45,6 +46,7 @@ export async function createTestPlatform({
     filePicker: createFakePicker(fileStore),
     fileStore,
     haptics: createFakeHaptics(),
+    keyboardMonitor: createFakeKeyboardMonitor(),
     keyValueStore: createFakeKeyValueStore(),
     networkMonitor: createFakeNetworkMonitor(),
     notificationScheduler: createFakeNotificationScheduler(clock.operatingSystemClock),

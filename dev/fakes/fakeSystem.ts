@@ -1,7 +1,9 @@
+import {createStore} from 'zustand';
 import type {
   BackgroundTasks,
   HapticEffect,
   Haptics,
+  KeyboardMonitor,
   NetworkMonitor,
   RegionalSettings,
   RegionalSettingsProvider,
@@ -90,4 +92,13 @@ export function createFakeSystemAppearance(): SystemAppearance & {getColorScheme
     },
     getColorScheme: () => colorScheme,
   };
+}
+
+export interface FakeKeyboardMonitor extends KeyboardMonitor {
+  setTopEdge(topEdge: number | null): void;
+}
+
+export function createFakeKeyboardMonitor(): FakeKeyboardMonitor {
+  const {getState, setState, subscribe} = createStore<number | null>(() => null);
+  return {getTopEdge: getState, setTopEdge: setState, subscribe};
 }

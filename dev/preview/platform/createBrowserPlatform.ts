@@ -5,6 +5,7 @@ import {createFakeCredentialStore} from '../../fakes/fakeStorage';
 import {
   createFakeBackgroundTasks,
   createFakeHaptics,
+  createFakeKeyboardMonitor,
   createFakeNetworkMonitor,
   createFakeRegionalSettingsProvider,
   createFakeSystemAppearance,
@@ -51,6 +52,7 @@ export async function createBrowserPlatform({timestamp, permission}: InitialDevi
     filePicker: createBrowserPicker(fileStore),
     fileStore,
     haptics: createFakeHaptics(),
+    keyboardMonitor: createFakeKeyboardMonitor(),
     keyValueStore: createBrowserKeyValueStore('app:'),
     networkMonitor: createFakeNetworkMonitor(),
     notificationScheduler: scheduler,

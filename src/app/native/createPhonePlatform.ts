@@ -8,6 +8,7 @@ import {IosDatePicker} from './date-picker/IosDatePicker';
 import {filePicker, saveDialog} from './documentDialogs';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
+import {createKeyboardMonitor} from './keyboardMonitor';
 import {createKeyValueStore} from './keyValueStore';
 import {MediaPlayer} from './MediaPlayer';
 import {VideoThumbnail} from './VideoThumbnail';
@@ -28,6 +29,7 @@ export function createPhonePlatform(): AppPlatform {
     filePicker,
     fileStore,
     haptics,
+    keyboardMonitor: createKeyboardMonitor(),
     keyValueStore,
     networkMonitor: createNetworkMonitor(),
     notificationScheduler: createNotificationScheduler(keyValueStore),

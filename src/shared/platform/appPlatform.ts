@@ -8,6 +8,7 @@ import type {
   BackgroundTasks,
   Clock,
   Haptics,
+  KeyboardMonitor,
   NetworkMonitor,
   RegionalSettingsProvider,
   SystemAppearance,
@@ -22,6 +23,7 @@ export interface AppPlatform {
   filePicker: FilePicker;
   fileStore: FileStore;
   haptics: Haptics;
+  keyboardMonitor: KeyboardMonitor;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   notificationScheduler: NotificationScheduler;

@@ -43,3 +43,10 @@ export interface SystemAppearance {
   /** Sets the scheme of system-drawn surfaces: the navigation bar, the keyboard and pickers. */
   setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
 }
+
+export interface KeyboardMonitor {
+  /** The on-screen keyboard's distance from the top of the window, or null while it is hidden. */
+  getTopEdge: () => number | null;
+  /** Returns a function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+}
