@@ -4,7 +4,7 @@ import {
   buildFile,
   chooseFile,
   goBack,
-  makeBackup,
+  createBackupFile,
   openSettingsRow,
   saveFile,
   stallArchiver,
@@ -52,7 +52,7 @@ async function deleteAllData(app: AppDriver) {
 /** Returns a phone that has "Walk the dog", on the preview of a backup that has "Pay rent". */
 async function openForeignBackup(app: AppDriver, source: AppDriver) {
   await source.open({reminders: [RENT]});
-  const file = await makeBackup(source);
+  const file = await createBackupFile(source);
   await app.open({reminders: [{title: 'Walk the dog'}]});
   await openSettingsRow(app, 'Restore or import');
   await chooseFile(app, file);
@@ -67,7 +67,7 @@ async function listTitles(app: AppDriver) {
 test('a restore after "Delete all local data" brings everything back', async ({app, page}) => {
   await app.open({sampleData: true, permission: 'granted'});
   const expectedState = await readVisibleState(app);
-  const file = await makeBackup(app);
+  const file = await createBackupFile(app);
   await deleteAllData(app);
   expect(await app.listStoredFiles()).toEqual([]);
 
@@ -85,7 +85,7 @@ test('a restore after "Delete all local data" brings everything back', async ({a
 test('Settings shows the date of the last backup', async ({app, page}) => {
   await app.open({reminders: [RENT]});
 
-  await makeBackup(app);
+  await createBackupFile(app);
 
   await expect(page.getByText(/Last backup: Today 09:0\d/)).toBeVisible();
 });

@@ -62,3 +62,14 @@ test("pages through a repeat's completions in both directions", async ({app, pag
 
   await expect(times.first()).toHaveText(/08:09/);
 });
+
+test('Skip names the occurrence that it moves to', async ({app, page}) => {
+  const timing = {dueDate: '2027-01-11', dueTime: '18:00', repeatRule: {kind: 'daily'}} as const;
+  await app.open({reminders: [{title: 'Water plants', ...timing}]});
+
+  await page.getByRole('button', {name: /^Water plants/}).click();
+
+  await expect(page.getByRole('button', {name: 'Skip this one'})).toContainText(
+    'Next: Tomorrow 18:00',
+  );
+});

@@ -8,7 +8,7 @@ import {
   test,
   waitForSync,
 } from './support/taskServer';
-import {buildFile, chooseFile, makeBackup, openSettingsRow} from './support/transfers';
+import {buildFile, chooseFile, createBackupFile, openSettingsRow} from './support/transfers';
 
 // New York changes its clocks on 14 March, and London on 28 March.
 const START_TIME = '2027-03-01T07:00';
@@ -135,7 +135,7 @@ test('undoing a move brings back the snoozed alert', async ({app, page}) => {
   await addLine(app, 'Bins every monday 8am');
   await answerAlert(app, '2027-03-01T08:00', 'Bins', 'Snooze');
   await getRow(app, 'Bins').click();
-  await getButton(page, 'Skip this one').click();
+  await getButton(page, /^Skip this one/).click();
   await expectNextAlerts(app, ['2027-03-08T08:00 Bins']);
 
   await getButton(page, 'Undo').click();
@@ -183,7 +183,7 @@ test('a new phone gets everything back from the server and an older backup', asy
   await addPills(lostApp, 'Pills every day 8am');
   await addLine(lostApp, 'Dentist 20 march 10:30');
   await lostApp.advanceClock(UNDO_WINDOW_MS);
-  const file = await makeBackup(lostApp);
+  const file = await createBackupFile(lostApp);
   await connectServer(lostApp, server);
   await lostApp.page.close();
   await setTime('2027-03-01T07:30', []);

@@ -30,7 +30,7 @@ export async function saveFile({page}: AppDriver, buttonName: string): Promise<T
 }
 
 /** Makes a backup through the screens, and returns to Settings. */
-export async function makeBackup(app: AppDriver): Promise<TestFile> {
+export async function createBackupFile(app: AppDriver): Promise<TestFile> {
   await openSettingsRow(app, 'Back up to a file');
   const file = await saveFile(app, 'Back up now');
   await app.page.getByRole('heading', {name: 'Backup saved'}).waitFor();

@@ -2,7 +2,7 @@ import {useCallback, useLayoutEffect, type ReactNode} from 'react';
 import type {Settings} from '../../entities/settings';
 import type {AppPlatform, HapticEffect} from '../../shared/platform';
 import {AppThemeProvider} from '../../shared/theme';
-import {HapticsProvider, MessageProvider} from '../../shared/ui';
+import {HapticsProvider, KeyboardMonitorContext, MessageProvider} from '../../shared/ui';
 
 interface AppearanceProviderProps {
   platform: AppPlatform;
@@ -10,7 +10,7 @@ interface AppearanceProviderProps {
   children: ReactNode;
 }
 
-/** Provides what the UI kit needs: the theme, haptics and the message bar. */
+/** Provides what the UI kit needs: the theme, haptics, the keyboard and the message bar. */
 export function AppearanceProvider({platform, settings, children}: AppearanceProviderProps) {
   const {theme, lightPalette, darkPalette, hapticsEnabled} = settings;
   const triggerHaptic = useCallback(
@@ -24,7 +24,9 @@ export function AppearanceProvider({platform, settings, children}: AppearancePro
   return (
     <AppThemeProvider mode={theme} lightPalette={lightPalette} darkPalette={darkPalette}>
       <HapticsProvider trigger={triggerHaptic}>
-        <MessageProvider clock={platform.clock}>{children}</MessageProvider>
+        <KeyboardMonitorContext value={platform.keyboardMonitor}>
+          <MessageProvider clock={platform.clock}>{children}</MessageProvider>
+        </KeyboardMonitorContext>
       </HapticsProvider>
     </AppThemeProvider>
   );

@@ -1,21 +1,9 @@
-import {strings} from '../../shared/locale';
-import {EmptyState, ScreenContainer} from '../../shared/ui';
+import {ErrorState, ScreenContainer, type ErrorStateProps} from '../../shared/ui';
 
-interface FatalErrorScreenProps {
-  title: string;
-  message: string;
-  onRetry: () => void;
-}
-
-export function FatalErrorScreen({title, message, onRetry}: FatalErrorScreenProps) {
+export function FatalErrorScreen(props: ErrorStateProps) {
   return (
     <ScreenContainer>
-      <EmptyState
-        icon="warning"
-        title={title}
-        message={message}
-        action={{label: strings.common.retry, onPress: onRetry}}
-      />
+      <ErrorState {...props} />
     </ScreenContainer>
   );
 }

@@ -2,6 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListProps, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useCallback, useEffect, useMemo, type ReactElement, type RefObject} from 'react';
 import {View} from 'react-native';
+import {ScrollEdges} from '../ui';
 import type {WindowItem} from './listWindow';
 import type {LoadedWindow, WindowedListRef} from './useWindowQuery';
 
@@ -27,6 +28,7 @@ const getItemType = (item: WindowItem<unknown, unknown> | null) => item?.type ??
 export function WindowedList<Row, Section>({
   listWindow: {listKey, startIndex, items},
   listRef,
+  onScroll,
   renderItem,
   ...listProps
 }: WindowedListProps<Row, Section>) {
@@ -59,15 +61,24 @@ export function WindowedList<Row, Section>({
   );
 
   return (
-    <FlashList
-      {...listProps}
-      ref={listRef}
-      data={data}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      renderItem={renderCell}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <ScrollEdges>
+      {edgeHandlers => (
+        <FlashList
+          {...listProps}
+          ref={listRef}
+          data={data}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          renderItem={renderCell}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={edgeHandlers.onContentSizeChange}
+          onScroll={event => {
+            edgeHandlers.onScroll(event);
+            onScroll();
+          }}
+        />
+      )}
+    </ScrollEdges>
   );
 }

@@ -14,18 +14,18 @@ export interface AppTheme {
 const themesByPalette = new Map<Palette, AppTheme>();
 
 /** Returns the same object for the same `palette`, so that styles can be cached by theme. */
-function getTheme(palette: Palette): AppTheme {
+function getPaletteTheme(palette: Palette): AppTheme {
   const isDark = Object.values(darkPalettes).includes(palette);
   const theme = themesByPalette.get(palette) ?? {isDark, colors: deriveColors(palette)};
   themesByPalette.set(palette, theme);
   return theme;
 }
 
-const ThemeContext = createContext(getTheme(lightPalettes.paper));
+const ThemeContext = createContext(getPaletteTheme(lightPalettes.paper));
 
 /** Renders `children` in `palette`, whatever the theme setting is. */
 export function PaletteProvider({palette, children}: {palette: Palette; children: ReactNode}) {
-  return <ThemeContext value={getTheme(palette)}>{children}</ThemeContext>;
+  return <ThemeContext value={getPaletteTheme(palette)}>{children}</ThemeContext>;
 }
 
 interface AppThemeProviderProps {

@@ -5,3 +5,4 @@ export {durationsMs, sizes, spacing} from './metrics';
 export {darkPalettes, lightPalettes} from './palettes';
 export type {DarkPaletteId, LightPaletteId, Palette} from './palettes';
 export {textStyles, type TextStyleName} from './typography';
+export {useIsTextLarge} from './useIsTextLarge';

@@ -8,11 +8,7 @@ const fontFamilies = {
   semibold: 'JetBrainsMono-SemiBold',
 };
 
-function createTextStyle(
-  font: keyof typeof fontFamilies,
-  fontSize: number,
-  lineHeight: number,
-): TextStyle {
+function createTextStyle(font: keyof typeof fontFamilies, fontSize: number, lineHeight: number) {
   return {fontFamily: fontFamilies[font], fontSize, lineHeight};
 }
 

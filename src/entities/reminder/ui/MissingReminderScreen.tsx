@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {strings} from '../../../shared/locale';
-import {EmptyState, ScreenContainer, ScreenHeader} from '../../../shared/ui';
+import {EmptyState, ErrorState, ScreenContainer, ScreenHeader} from '../../../shared/ui';
 import type {Reminder} from '../model/reminder';
 
 interface MissingReminderScreenProps {
@@ -16,13 +16,7 @@ export function MissingReminderScreen({query, presentation}: MissingReminderScre
   const {missing, loadFailed} = strings.reminder;
   return (
     <ScreenContainer presentation={presentation} header={<ScreenHeader onBack={goBack} />}>
-      {query.isError && (
-        <EmptyState
-          icon="warning"
-          {...loadFailed}
-          action={{label: strings.common.retry, onPress: () => void query.refetch()}}
-        />
-      )}
+      {query.isError && <ErrorState {...loadFailed} onRetry={query.refetch} />}
       {query.isSuccess && (
         <EmptyState icon="bin" {...missing} action={{label: missing.action, onPress: goBack}} />
       )}

@@ -1,4 +1,5 @@
 import {useCallback} from 'react';
+import {Keyboard} from 'react-native';
 import {logError} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {useMessages} from '../../../shared/ui';
@@ -10,6 +11,8 @@ export function useChangeFailureMessage(message: string = strings.reminder.chang
   return useCallback(
     (error: unknown) => {
       logError('Changing a reminder', error);
+      // On a small phone, the keyboard leaves too little height for the message.
+      Keyboard.dismiss();
       showError(error instanceof ReadOnlyReminderError ? strings.reminder.readOnly : message);
     },
     [showError, message],

@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {StyleSheet, type TextInput} from 'react-native';
+import {Keyboard, StyleSheet, type TextInput} from 'react-native';
 import {formatServerAddress} from '../../../entities/server-config';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
@@ -22,6 +22,7 @@ export function SignInFields({form}: {form: SignInForm}) {
   useEffect(() => {
     const invalidField = FIELD_ORDER.find(field => failedSubmission?.[field]);
     if (invalidField) inputs.current[invalidField]?.focus();
+    else if (failedSubmission) Keyboard.dismiss();
   }, [failedSubmission]);
 
   function getFieldProps(field: SignInField, nextField?: SignInField) {

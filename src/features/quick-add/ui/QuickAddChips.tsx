@@ -57,12 +57,11 @@ export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  // The chips' touch targets overlap the space above and below them.
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
+    paddingBottom: spacing.xs,
   },
   note: {width: '100%', paddingBottom: spacing.xs},
 });

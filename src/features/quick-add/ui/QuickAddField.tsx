@@ -4,13 +4,17 @@ import {
   ScrollView,
   StyleSheet,
   Text,
-  TextInput,
   useWindowDimensions,
-  View,
+  type TextInput,
 } from 'react-native';
 import {strings} from '../../../shared/locale';
-import {createThemedStyles, sizes, spacing, textStyles, useAppTheme} from '../../../shared/theme';
-import {AppText, createLineChangeHandler} from '../../../shared/ui';
+import {createThemedStyles, spacing, textStyles, useIsTextLarge} from '../../../shared/theme';
+import {
+  createLineChangeHandler,
+  FIELD_TEXT_PADDING,
+  FieldFrame,
+  ThemedTextInput,
+} from '../../../shared/ui';
 import type {TextRange} from '../model/phrase';
 
 interface QuickAddFieldProps {
@@ -36,23 +40,28 @@ export function QuickAddField({
   onChangeLine,
   onSubmit,
 }: QuickAddFieldProps) {
-  const {colors, isDark} = useAppTheme();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const isTextLarge = useWindowDimensions().fontScale > MAX_EXAMPLE_FONT_SCALE;
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
+  const isTextLarge = useIsTextLarge();
+  // The example would wrap in large text.
   const placeholder = isTextLarge ? strings.quickAdd.label : strings.quickAdd.placeholder;
 
   return (
-    <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
-      <AppText aria-hidden variant="button" style={styles.prompt}>
-        {'>'}
-      </AppText>
+    <FieldFrame
+      hasPrompt
+      isFocused={isFocused}
+      isInvalid={isInvalid}
+      trailing={trailing}
+      trailingAlignment="flex-end"
+      style={styles.frame}
+    >
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="always"
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({animated: false})}
-        style={styles.scroll}
+        style={[styles.scroll, {maxHeight}]}
       >
         <Text aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
           {markedRanges.map(({start, end}, index) => (
@@ -63,7 +72,7 @@ export function QuickAddField({
           ))}
           {line === '' ? placeholder : line.slice(markedRanges.at(-1)?.end ?? 0)}
         </Text>
-        <TextInput
+        <ThemedTextInput
           ref={ref}
           aria-label={strings.quickAdd.label}
           placeholder={placeholder}
@@ -77,45 +86,24 @@ export function QuickAddField({
           submitBehavior="submit"
           enterKeyHint="done"
           textBreakStrategy="simple"
-          cursorColor={colors.foreground}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={Platform.OS === 'android' ? colors.strokeMuted : colors.foreground}
-          selectionHandleColor={colors.foreground}
           style={[StyleSheet.absoluteFill, styles.text, styles.input]}
         />
       </ScrollView>
-      <View style={styles.trailing}>{trailing}</View>
-    </View>
+    </FieldFrame>
   );
 }
 
-/** Above it, the example in the placeholder would wrap. */
-const MAX_EXAMPLE_FONT_SCALE = 1.4;
-const TEXT_PADDING = 13.5;
-/** Four lines at the default text size. A longer line scrolls. */
-const MAX_HEIGHT = 111;
+/** Four lines on the smallest phone. A longer text scrolls. */
+const MAX_WINDOW_SHARE = 0.2;
 
 const useStyles = createThemedStyles(({colors}) => ({
-  field: {
-    flex: 1,
-    flexDirection: 'row',
-    borderRadius: sizes.radius,
-    borderWidth: sizes.border,
-    borderColor: colors.fillSubtle,
-    backgroundColor: colors.fillSubtle,
-  },
-  focused: {borderColor: colors.foreground},
-  invalid: {borderColor: colors.danger},
-  prompt: {paddingStart: spacing.md, paddingTop: TEXT_PADDING - sizes.border},
-  // The input and the trailing control overlap the border, to be 48 high in a field of 48.
-  scroll: {flex: 1, maxHeight: MAX_HEIGHT, marginVertical: -sizes.border},
-  trailing: {alignSelf: 'flex-end', margin: -sizes.border},
+  frame: {flex: 1},
+  scroll: {flexGrow: 0},
   text: {
     ...textStyles.body,
-    paddingTop: TEXT_PADDING,
-    paddingBottom: TEXT_PADDING,
-    paddingStart: 9,
+    paddingTop: FIELD_TEXT_PADDING.vertical,
+    paddingBottom: FIELD_TEXT_PADDING.vertical,
+    paddingStart: FIELD_TEXT_PADDING.afterLeading,
     paddingEnd: spacing.xs,
   },
   // Not transparent, which Android treats as unset and draws in black.
@@ -127,10 +115,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     textDecorationLine: 'underline',
     textDecorationColor: colors.foreground,
   },
-  input: {
-    color: colors.foreground,
-    textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: {textAlignVertical: 'top'},
 }));

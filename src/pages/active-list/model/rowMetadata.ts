@@ -2,17 +2,14 @@ import {formatDue, formatRepeatLabel, getTiming} from '../../../entities/reminde
 import {strings} from '../../../shared/locale';
 import type {DisplayTime} from '../../../shared/services';
 import {toLocalDateTime} from '../../../shared/time';
-import type {IconName} from '../../../shared/ui';
+import type {RowMetadataEntry} from '../../../shared/ui';
 import type {ActiveReminder} from '../api/activeListQueries';
 import type {DueGroup} from './dueGroups';
 
 /** One entry of the line under a row's title. */
-export interface MetadataEntry {
-  text: string;
+interface MetadataEntry extends RowMetadataEntry {
   /** Replaces `text` for a screen reader. */
   spokenText?: string;
-  icon?: IconName;
-  isDanger?: boolean;
 }
 
 function formatRowDue(reminder: ActiveReminder, group: DueGroup, displayTime: DisplayTime): string {

@@ -10,6 +10,7 @@ import {
   AppButton,
   AppIconButton,
   EmptyState,
+  ErrorState,
   ScreenContainer,
   ScreenHeader,
   SearchField,
@@ -38,10 +39,7 @@ export function ActiveListPage() {
   useBackHandler(isSearching, () => setSearchText(null));
 
   function renderContent() {
-    if (listQuery.isError) {
-      const action = {label: strings.common.retry, onPress: () => void listQuery.refetch()};
-      return <EmptyState icon="warning" {...text.loadFailed} action={action} />;
-    }
+    if (listQuery.isError) return <ErrorState {...text.loadFailed} onRetry={listQuery.refetch} />;
     if (list === undefined) return null;
     if (list.items.length > 0) {
       return (
@@ -91,6 +89,7 @@ export function ActiveListPage() {
   const closeSearchButton = (
     <AppButton
       isCompact
+      variant="link"
       label={strings.common.close}
       aria-label={text.closeSearch}
       onPress={() => setSearchText(null)}
@@ -107,7 +106,8 @@ export function ActiveListPage() {
           trailing={isSearching && closeSearchButton}
         />
       }
-      footer={<CaptureBar isHidden={isSearching} />}
+      footer={<CaptureBar />}
+      isFooterHidden={isSearching}
     >
       {isSearching && (
         <SearchField

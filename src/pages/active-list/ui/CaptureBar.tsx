@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View, type TextInput} from 'react-native';
 import {
   formatDue,
   useChangeFailureMessage,
@@ -14,8 +14,7 @@ import {useDisplayTime, useServices} from '../../../shared/services';
 import {spacing} from '../../../shared/theme';
 import {AppIconButton, InlineError, useHaptics, useMessages} from '../../../shared/ui';
 
-/** A hidden bar keeps its typed line. */
-export function CaptureBar({isHidden}: {isHidden: boolean}) {
+export function CaptureBar() {
   const text = strings.quickAdd;
   const services = useServices();
   const navigation = useNavigation();
@@ -28,7 +27,6 @@ export function CaptureBar({isHidden}: {isHidden: boolean}) {
   const [titleError, setTitleError] = useState<string>();
   const inputRef = useRef<TextInput>(null);
   const savingLine = useRef<string>(null);
-  if (isHidden) return null;
 
   function confirmSave(reminder: Reminder) {
     const due = formatDue(reminder, displayTime);
@@ -80,18 +78,28 @@ export function CaptureBar({isHidden}: {isHidden: boolean}) {
   );
 
   return (
-    <>
-      {titleError && <InlineError message={titleError} />}
-      {preview && (
-        <QuickAddChips
-          preview={preview}
-          onDismiss={kind => {
-            ignorePhrases(kind);
-            setTitleError(undefined);
-            inputRef.current?.focus();
-          }}
-        />
-      )}
+    <View style={styles.bar}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+        style={styles.notices}
+      >
+        {titleError && (
+          <View style={styles.error}>
+            <InlineError message={titleError} />
+          </View>
+        )}
+        {preview && (
+          <QuickAddChips
+            preview={preview}
+            onDismiss={kind => {
+              ignorePhrases(kind);
+              setTitleError(undefined);
+              inputRef.current?.focus();
+            }}
+          />
+        )}
+      </ScrollView>
       <View style={styles.row}>
         <QuickAddField
           ref={inputRef}
@@ -112,10 +120,14 @@ export function CaptureBar({isHidden}: {isHidden: boolean}) {
           onPress={isEmpty ? () => navigation.navigate('ReminderEditor', {}) : submitLine}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Where the keyboard leaves too little room, the chips scroll and the field stays in view.
+  bar: {flexShrink: 1},
+  notices: {flexGrow: 0},
+  error: {paddingBottom: spacing.xs},
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md},
 });

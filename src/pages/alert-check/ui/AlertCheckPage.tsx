@@ -6,7 +6,7 @@ import {spacing} from '../../../shared/theme';
 import {
   AppButton,
   Banner,
-  EmptyState,
+  ErrorState,
   ScreenContainer,
   ScreenHeader,
   ScrollScreen,
@@ -27,10 +27,9 @@ export function AlertCheckPage() {
   const header = <ScreenHeader title={text.title} onBack={() => navigation.goBack()} />;
 
   if (isError || status === undefined) {
-    const action = {label: strings.common.retry, onPress: () => void refetch()};
     return (
       <ScreenContainer header={header}>
-        {isError && <EmptyState icon="warning" {...text.loadFailed} action={action} />}
+        {isError && <ErrorState {...text.loadFailed} onRetry={refetch} />}
       </ScreenContainer>
     );
   }

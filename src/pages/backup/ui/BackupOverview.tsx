@@ -9,6 +9,7 @@ import {
   AppButton,
   AppText,
   EmptyState,
+  ErrorState,
   OptionRow,
   ScreenContainer,
   ScrollScreen,
@@ -43,13 +44,7 @@ export function BackupOverview({header, onBackUp, onExport}: BackupOverviewProps
             }}
           />
         )}
-        {!summary && isError && (
-          <EmptyState
-            icon="warning"
-            {...text.loadFailed}
-            action={{label: strings.common.retry, onPress: () => void refetch()}}
-          />
-        )}
+        {!summary && isError && <ErrorState {...text.loadFailed} onRetry={refetch} />}
       </ScreenContainer>
     );
   }

@@ -5,7 +5,7 @@ import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
 import {
   ChipGroup,
-  EmptyState,
+  ErrorState,
   ScreenContainer,
   ScreenHeader,
   SearchField,
@@ -30,10 +30,7 @@ export function HistoryPage() {
   const hasControls = searchText !== '' || filter !== 'all' || (!!data && !isHistoryEmpty(data));
 
   function renderContent() {
-    if (isError) {
-      const action = {label: strings.common.retry, onPress: () => void refetch()};
-      return <EmptyState icon="warning" {...text.loadFailed} action={action} />;
-    }
+    if (isError) return <ErrorState {...text.loadFailed} onRetry={refetch} />;
     if (!data) return null;
     if (data.items.length === 0) {
       return (

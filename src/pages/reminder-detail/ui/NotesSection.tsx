@@ -1,20 +1,12 @@
 import {useMemo} from 'react';
-import {Linking, StyleSheet, Text} from 'react-native';
-import {logError} from '../../../shared/lib';
+import {StyleSheet, Text} from 'react-native';
 import {strings} from '../../../shared/locale';
-import {AppText, SectionHeading, useMessages} from '../../../shared/ui';
+import {AppText, SectionHeading, useOpenLink} from '../../../shared/ui';
 import {splitNotes} from '../model/splitNotes';
 
 export function NotesSection({notes}: {notes: string}) {
-  const {showError} = useMessages();
+  const openLink = useOpenLink();
   const segments = useMemo(() => splitNotes(notes), [notes]);
-
-  function openLink(url: string) {
-    Linking.openURL(url).catch(error => {
-      logError('Linking.openURL', error);
-      showError(strings.detail.linkFailed);
-    });
-  }
 
   return (
     <>

@@ -1,10 +1,18 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import {MissingReminderScreen, useReminder, type Reminder} from '../../../entities/reminder';
+import {
+  formatDue,
+  getNextOccurrence,
+  isRepeating,
+  MissingReminderScreen,
+  useReminder,
+  type Reminder,
+} from '../../../entities/reminder';
 import {useCompletionActions} from '../../../features/complete-reminder';
 import {useDeleteAction} from '../../../features/delete-reminder';
 import {useRescheduleActions} from '../../../features/reschedule-reminder';
 import {SnoozeRow} from '../../../features/snooze-reminder';
 import {strings} from '../../../shared/locale';
+import {useDisplayTime} from '../../../shared/services';
 import {
   AppButton,
   AppIconButton,
@@ -38,6 +46,8 @@ export function ReminderDetailPage({route}: StaticScreenProps<{reminderId: strin
 function ReminderDetail({reminder}: {reminder: Reminder}) {
   const text = strings.detail;
   const navigation = useNavigation();
+  const displayTime = useDisplayTime();
+  const {now, timeZone} = displayTime;
   const triggerHaptic = useHaptics();
   const {markDone, reopen} = useCompletionActions();
   const {skipCurrentOccurrence} = useRescheduleActions();
@@ -95,15 +105,16 @@ function ReminderDetail({reminder}: {reminder: Reminder}) {
       </StatusTags>
       <ChangeFailureBanner reminderId={reminder.id} />
       <ScheduleRows reminder={reminder} />
+      <ProjectRow reminderId={reminder.id} />
       <SnoozeRow reminder={reminder} />
-      {reminder.repeatRule && isWritable && !isDone && (
+      {isRepeating(reminder) && isWritable && !isDone && (
         <OptionRow
           icon="forward"
           title={text.skip}
+          subtitle={text.skipTo(formatDue(getNextOccurrence(reminder, now, timeZone), displayTime))}
           onPress={() => leaveWithAction(() => skipCurrentOccurrence(reminder))}
         />
       )}
-      <ProjectRow reminderId={reminder.id} />
       {reminder.notes !== '' && <NotesSection notes={reminder.notes} />}
       <ConflictTexts reminder={reminder} />
       <SavedAttachmentsSection reminderId={reminder.id} />

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import {
   ALERT_REPEAT_CHOICES_MINUTES,
   describePassedAlert,
@@ -88,11 +87,6 @@ function MinutesChoiceRow(props: MinutesChoiceRowProps) {
   const getLabel = (choice: number | null) =>
     choice === null ? strings.editor.off : formatChoice(choice);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
       <OptionRow
@@ -100,7 +94,7 @@ function MinutesChoiceRow(props: MinutesChoiceRowProps) {
         icon={icon}
         title={title}
         value={getLabel(minutes)}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       <ActionSheet
         isVisible={isSheetVisible}

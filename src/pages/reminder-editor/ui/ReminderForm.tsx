@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {Keyboard, View, type ScrollView} from 'react-native';
+import {Keyboard, View, type ScrollView, type TextInput} from 'react-native';
 import {
   getDraftChanges,
   useChangeFailureMessage,
@@ -40,6 +40,8 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
   const triggerHaptic = useHaptics();
   const showFailure = useChangeFailureMessage(text.saveFailed);
   const scrollRef = useRef<ScrollView>(null);
+  const titleRef = useRef<TextInput>(null);
+  const notesRef = useRef<TextInput>(null);
   const repeatFieldsTop = useRef(0);
   const [draft, setDraft] = useState({...savedDraft, ...prefilledFields});
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
@@ -62,7 +64,14 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
   function showValidationErrors() {
     setStatus('rejected');
     triggerHaptic('error');
-    scrollRef.current?.scrollTo({y: (errors.title ?? errors.notes) ? 0 : repeatFieldsTop.current});
+    if (errors.title ?? errors.notes) {
+      // The field may have the focus already, and be scrolled out of view.
+      scrollRef.current?.scrollTo({y: 0});
+      (errors.title ? titleRef : notesRef).current?.focus();
+      return;
+    }
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({y: repeatFieldsTop.current});
   }
 
   async function saveDraft() {
@@ -108,6 +117,8 @@ export function ReminderForm({reminderId, savedDraft, prefilledFields}: Reminder
       }
     >
       <TextFields
+        titleRef={titleRef}
+        notesRef={notesRef}
         draft={draft}
         errors={{title: titleError, notes: errors.notes}}
         shouldFocusTitle={isNew}

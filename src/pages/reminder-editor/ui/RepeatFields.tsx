@@ -43,6 +43,11 @@ export function RepeatFields({timing, error, onChange}: RepeatFieldsProps) {
     return text.nextDates(dates.join(' · ')) + (isLateInMonth ? `\n${text.shorterMonths}` : '');
   }
 
+  const preview = error === undefined && rule && date ? formatPreview(rule, date) : undefined;
+  const hasDayCountField = rule?.kind === 'monthly' || rule?.kind === 'interval';
+  // Without a date, the error is about the date.
+  const dayCountError = hasDayCountField && date !== null ? error : undefined;
+
   return (
     <>
       <SectionHeading title={text.repeat} />
@@ -62,6 +67,8 @@ export function RepeatFields({timing, error, onChange}: RepeatFieldsProps) {
         <DayCountField
           label={text.dayOfMonth}
           value={rule.dayOfMonth}
+          error={dayCountError}
+          hint={preview}
           onChange={dayOfMonth => changeRule({...rule, dayOfMonth})}
         />
       )}
@@ -69,13 +76,15 @@ export function RepeatFields({timing, error, onChange}: RepeatFieldsProps) {
         <DayCountField
           label={text.intervalDays}
           value={rule.intervalDays}
+          error={dayCountError}
+          hint={preview}
           onChange={intervalDays => changeRule({...rule, intervalDays})}
         />
       )}
-      {error !== undefined && <InlineError message={error} />}
-      {error === undefined && rule && date && (
+      {error !== undefined && dayCountError === undefined && <InlineError message={error} />}
+      {!hasDayCountField && preview !== undefined && (
         <AppText variant="metadata" color="textSecondary" style={styles.preview}>
-          {formatPreview(rule, date)}
+          {preview}
         </AppText>
       )}
     </>
@@ -117,13 +126,15 @@ interface DayCountFieldProps {
   label: string;
   /** 0 stands for an empty field. */
   value: number;
+  error?: string;
+  hint?: string;
   onChange: (value: number) => void;
 }
 
-function DayCountField({label, value, onChange}: DayCountFieldProps) {
+function DayCountField({value, onChange, ...fieldProps}: DayCountFieldProps) {
   return (
     <TextField
-      label={label}
+      {...fieldProps}
       inputMode="numeric"
       maxLength={4}
       selectTextOnFocus

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, type RefObject} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import type {DraftErrors, ReminderDraft} from '../../../entities/reminder';
 import {strings} from '../../../shared/locale';
@@ -6,6 +6,8 @@ import {spacing} from '../../../shared/theme';
 import {createLineChangeHandler, TextField} from '../../../shared/ui';
 
 interface TextFieldsProps {
+  titleRef: RefObject<TextInput | null>;
+  notesRef: RefObject<TextInput | null>;
   draft: ReminderDraft;
   errors: DraftErrors;
   shouldFocusTitle: boolean;
@@ -15,9 +17,8 @@ interface TextFieldsProps {
 /** Focus during a modal's first frames shows a caret and no keyboard on Android. */
 const FOCUS_DELAY_MS = 100;
 
-export function TextFields({draft, errors, shouldFocusTitle, onChange}: TextFieldsProps) {
-  const titleRef = useRef<TextInput>(null);
-  const notesRef = useRef<TextInput>(null);
+export function TextFields(props: TextFieldsProps) {
+  const {titleRef, notesRef, draft, errors, shouldFocusTitle, onChange} = props;
 
   useEffect(() => {
     if (!shouldFocusTitle) return;
@@ -25,7 +26,7 @@ export function TextFields({draft, errors, shouldFocusTitle, onChange}: TextFiel
       if (!notesRef.current?.isFocused()) titleRef.current?.focus();
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timerId);
-  }, [shouldFocusTitle]);
+  }, [shouldFocusTitle, titleRef, notesRef]);
 
   return (
     <View style={styles.fields}>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useServerConfig} from '../../../entities/server-config';
 import {useSyncEngine} from '../../../features/sync-tasks';
 import {strings} from '../../../shared/locale';
-import {EmptyState, ScreenContainer, ScreenHeader} from '../../../shared/ui';
+import {ErrorState, ScreenContainer, ScreenHeader} from '../../../shared/ui';
 import {ConnectedScreen} from './ConnectedScreen';
 import {SignInScreen} from './SignInScreen';
 
@@ -17,13 +17,7 @@ export function ServerConnectionPage() {
     <ScreenContainer
       header={<ScreenHeader title={strings.server.title} onBack={() => navigation.goBack()} />}
     >
-      {isError && (
-        <EmptyState
-          icon="warning"
-          title={strings.sync.detailsFailed}
-          action={{label: strings.common.retry, onPress: () => void refetch()}}
-        />
-      )}
+      {isError && <ErrorState title={strings.sync.detailsFailed} onRetry={refetch} />}
     </ScreenContainer>
   );
 }

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View, type ScrollView} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {ServerConfig} from '../../../entities/server-config';
 import {SignInFields, useSignInForm} from '../../../features/connect-server';
 import {countRemindersToUpload, useSyncEngine} from '../../../features/sync-tasks';
@@ -31,14 +31,6 @@ export function SignInScreen({config}: {config: ServerConfig | null}) {
   const [projectChoice, setProjectChoice] = useState<ProjectChoice | null>(null);
   const form = useSignInForm({connection, config, onSignedIn: handleSignIn});
   const discardGuard = useDiscardGuard(form.isDirty);
-  const scrollRef = useRef<ScrollView>(null);
-
-  // Focusing a field reveals only the field. These errors stand below the form's last one.
-  useEffect(() => {
-    const {address, username, password, twoFactorCode, token} = form.failedSubmission ?? {};
-    if (address || username) return;
-    if (password || twoFactorCode || token) scrollRef.current?.scrollToEnd();
-  }, [form.failedSubmission]);
 
   function connectAccount(account: ServerAccount, defaultProjectId: number) {
     return engine.runWhilePaused(() => connection.connect(account, defaultProjectId));
@@ -73,7 +65,6 @@ export function SignInScreen({config}: {config: ServerConfig | null}) {
         />
       ) : (
         <ScrollScreen
-          scrollRef={scrollRef}
           header={<ScreenHeader title={text.title} onBack={() => navigation.goBack()} />}
           footer={footer}
         >

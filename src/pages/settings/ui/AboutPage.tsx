@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {version} from '../../../../package.json';
-import {logError} from '../../../shared/lib';
 import {strings} from '../../../shared/locale';
 import {spacing} from '../../../shared/theme';
 import {
@@ -11,21 +10,14 @@ import {
   ScreenHeader,
   ScrollScreen,
   SectionHeading,
-  useMessages,
+  useOpenLink,
 } from '../../../shared/ui';
 
 const text = strings.settings.about;
 
 export function AboutPage() {
   const navigation = useNavigation();
-  const {showError} = useMessages();
-
-  function openLink(url: string) {
-    Linking.openURL(url).catch(error => {
-      logError('Linking.openURL', error);
-      showError(text.linkFailed);
-    });
-  }
+  const openLink = useOpenLink();
 
   return (
     <ScrollScreen header={<ScreenHeader title={text.title} onBack={() => navigation.goBack()} />}>

@@ -6,6 +6,7 @@ import {readDisplayTime, useServices} from '../../../shared/services';
 import {
   ChipGroup,
   EmptyState,
+  ErrorState,
   ScreenContainer,
   ScreenHeader,
   ScrollScreen,
@@ -42,13 +43,7 @@ export function StatisticsPage() {
   if (isError || !statistics) {
     return (
       <ScreenContainer presentation="tab" header={header}>
-        {isError && (
-          <EmptyState
-            icon="warning"
-            {...text.loadFailed}
-            action={{label: strings.common.retry, onPress: () => void refetch()}}
-          />
-        )}
+        {isError && <ErrorState {...text.loadFailed} onRetry={refetch} />}
         {!isError && statistics === null && (
           <EmptyState
             icon="tabStatistics"

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {strings} from '../../../shared/locale';
 import {useDisplayTime} from '../../../shared/services';
-import {createThemedStyles, sizes, spacing} from '../../../shared/theme';
+import {createThemedStyles, sizes, spacing, useIsTextLarge} from '../../../shared/theme';
 import {AppText, SectionHeading} from '../../../shared/ui';
 import {getCompletionPercent, getOnTimePercent, type DatedCounts} from '../model/statistics';
 import {ChartCanvas} from './ChartCanvas';
@@ -10,8 +10,8 @@ import {GRID_PERCENTS, PLOT_HEIGHT, TrendPlot} from './TrendPlot';
 import {WeekSlider} from './WeekSlider';
 
 const text = strings.statistics.trend;
-/** A larger legend would wrap, and move the plot under the finger. */
-const MAX_FONT_SCALE = 1.4;
+/** Larger axis labels would overlap. The legend has the figures at full size. */
+const MAX_AXIS_FONT_SCALE = 1.6;
 
 function formatCompletionResult(week: DatedCounts): string {
   const percent = getCompletionPercent(week);
@@ -28,6 +28,7 @@ function formatOnTimeResult(week: DatedCounts): string {
 export function WeeklyTrendChart({weeks}: {weeks: DatedCounts[]}) {
   const styles = useStyles();
   const {formatter} = useDisplayTime();
+  const isTextLarge = useIsTextLarge();
   const currentIndex = weeks.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(currentIndex);
   const [firstWeek] = weeks;
@@ -44,7 +45,11 @@ export function WeeklyTrendChart({weeks}: {weeks: DatedCounts[]}) {
 
   return (
     <>
-      <SectionHeading title={text.title} count={weekName} style={styles.heading} />
+      <SectionHeading
+        title={text.title}
+        count={weekName}
+        style={[styles.heading, isTextLarge && styles.stackedHeading]}
+      />
       <LegendRow name={text.completed} result={completionResult} />
       <LegendRow name={text.onTime} result={onTimeResult} isSecondary />
       <View style={styles.chart}>
@@ -89,21 +94,19 @@ function LegendRow({
 }) {
   const styles = useStyles();
   return (
-    <View accessible style={styles.legendRow}>
-      <View style={[styles.legendPoint, !isSecondary && styles.solidPoint]} />
-      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.legendName}>
-        {name}
-      </AppText>
-      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {result}
-      </AppText>
+    <View accessible style={useIsTextLarge() ? styles.stackedLegendRow : styles.legendRow}>
+      <View style={styles.legendName}>
+        <View style={[styles.legendPoint, !isSecondary && styles.solidPoint]} />
+        <AppText variant="secondary">{name}</AppText>
+      </View>
+      <AppText variant="secondary">{result}</AppText>
     </View>
   );
 }
 
 function AxisLabel({label}: {label: string}) {
   return (
-    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
       {label}
     </AppText>
   );
@@ -111,10 +114,18 @@ function AxisLabel({label}: {label: string}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   heading: {paddingTop: 28},
-  legendRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  // Large text is always stacked: wrapping for some weeks only would move the plot under the finger.
+  stackedHeading: {flexDirection: 'column', flexWrap: 'nowrap'},
+  stackedLegendRow: {paddingBottom: spacing.xs},
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   legendPoint: {width: 10, height: 10, borderWidth: sizes.border, borderColor: colors.foreground},
   solidPoint: {backgroundColor: colors.foreground},
-  legendName: {flexGrow: 1},
+  legendName: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   chart: {flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md},
   percentAxis: {height: PLOT_HEIGHT, justifyContent: 'space-between', paddingVertical: 1},
   plot: {flex: 1},

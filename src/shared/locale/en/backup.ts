@@ -131,7 +131,7 @@ export const backup = {
     },
     calendarEncoding: {
       title: "This calendar file isn't in UTF-8",
-      message: 'Its letters would come out wrong. Export it again, or save it as UTF-8.',
+      message: 'Its letters would come out wrong. Save it as UTF-8, or export it again.',
     },
     calendarTooLarge: {
       title: 'This calendar file is too large',

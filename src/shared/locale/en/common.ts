@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   dismiss: 'Dismiss',
+  linkFailed: "Couldn't open that link. Check that this phone has a browser.",
   remove: (name: string) => `Remove ${name}`,
   retry: 'Retry',
   save: 'Save',

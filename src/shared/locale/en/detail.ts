@@ -3,6 +3,7 @@ export const detail = {
   markDone: 'Mark done',
   reopen: 'Reopen',
   skip: 'Skip this one',
+  skipTo: (nextDue: string) => `Next: ${nextDue}`,
   overdueBy: (duration: string) => `Overdue by ${duration}`,
   dueIn: (duration: string) => `Due in ${duration}`,
   done: 'Done',
@@ -21,6 +22,5 @@ export const detail = {
   completions: 'History',
   newer: 'Newer',
   older: 'Older',
-  linkFailed: "Couldn't open that link. Check that this phone has a browser.",
   completionsFailed: "Couldn't load this reminder's history.",
 };

@@ -10,7 +10,7 @@ export const history = {
   },
   noResults: {
     title: 'No matches',
-    message: 'No completed reminder has those words in its title or notes.',
+    message: 'Try fewer or different words.',
     filteredMessage: (filter: string) => `Nothing under “${filter}” has those words.`,
     clearSearch: 'Clear search',
     showAll: 'Show all',

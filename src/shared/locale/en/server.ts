@@ -63,7 +63,7 @@ export const server = {
     singleSignOnOnly: 'This account uses single sign-on. Sign in with an API token instead.',
     invalidToken: "The server didn't accept this token. Check that it's whole and hasn't expired.",
     missingPermissions: (permissions: string[]) =>
-      `This token needs more permissions. Create one that also has ${permissions.join('; ')}.`,
+      `This token needs more permissions (${permissions.join('; ')}). Create a new one.`,
     noWritableProject:
       'This account has no project to add tasks to. Create one on the server first.',
     unexpected: "Couldn't connect. Try again.",

@@ -57,11 +57,10 @@ export const settings = {
     version: (version: string) => `Version ${version}`,
     privacyTitle: 'Privacy',
     privacy: [
-      'Your reminders, history and attachments are stored on this phone. There is no account, no ads and no tracking.',
+      'Your reminders, history and attachments are stored on this phone. Bitbell has no account, ads or tracking.',
       'Bitbell goes online only if you connect your own server, and then talks to that server alone. Attachments are never uploaded.',
     ],
     creditsTitle: 'Credits',
-    linkFailed: "Couldn't open that link. Check that this phone has a browser.",
     credits: [
       {
         name: 'Pixel icons',

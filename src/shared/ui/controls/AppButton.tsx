@@ -1,5 +1,5 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {createThemedStyles, sizes, spacing} from '../../theme';
+import {createThemedStyles, sizes, spacing, useIsTextLarge} from '../../theme';
 import type {IconName} from '../icon/AppIcon';
 import {InlineIcon} from '../icon/InlineIcon';
 import {HardShadowBox} from '../layout/HardShadowBox';
@@ -14,7 +14,7 @@ export interface AppButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
-  /** Draws a primary button 40 high, for a page header. The touch target stays 48. */
+  /** Fits a page header: a primary button is 40 high. The touch target stays 48. */
   isCompact?: boolean;
   /** Shows an indicator and ignores presses. */
   isBusy?: boolean;
@@ -43,15 +43,16 @@ export function AppButton({
   style,
 }: AppButtonProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const color = LABEL_COLORS[variant];
   const content = (
     <>
       {isBusy && <BusyIndicator color={color} />}
-      {icon && !isBusy && <InlineIcon name={icon} size={20} color={color} />}
+      {icon && !isBusy && !isTextLarge && <InlineIcon name={icon} size={20} color={color} />}
       <AppText
         variant={variant === 'link' ? 'rowTitle' : 'button'}
         color={color}
-        maxFontSizeMultiplier={isCompact ? 1.3 : undefined}
+        maxFontSizeMultiplier={isCompact ? 1.5 : undefined}
         style={variant === 'link' ? styles.linkLabel : styles.label}
       >
         {label}
@@ -73,7 +74,7 @@ export function AppButton({
     }
     const surfaceStyle =
       variant === 'link'
-        ? styles.link
+        ? [styles.link, isCompact && styles.compactLink]
         : [styles.surface, styles.primary, isCompact && styles.compact];
     return <View style={[surfaceStyle, isPressed && styles.pressed]}>{content}</View>;
   }
@@ -108,6 +109,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   outline: {paddingHorizontal: spacing.lg},
   compact: {minHeight: 40},
   link: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md},
+  compactLink: {paddingVertical: spacing.sm},
   label: {flexShrink: 1, textAlign: 'center'},
   linkLabel: {flexShrink: 1, textDecorationLine: 'underline'},
   pressed: {opacity: 0.8},

@@ -14,7 +14,6 @@ interface AppIconButtonProps {
   /** The icon color of the plain variant. */
   color?: TextColor;
   iconSize?: number;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,7 +24,6 @@ export function AppIconButton({
   variant = 'plain',
   color = 'foreground',
   iconSize,
-  isDisabled = false,
   style,
 }: AppIconButtonProps) {
   const styles = useStyles();
@@ -33,12 +31,11 @@ export function AppIconButton({
   return (
     <SpringPressable
       aria-label={label}
-      disabled={isDisabled}
       haptic="selection"
       onPress={() => onPress()}
       pressedScale={0.92}
       pressedStyle={isFilled || color === 'background' ? styles.dimmed : undefined}
-      style={[styles.button, isFilled && styles.filled, isDisabled && styles.disabled, style]}
+      style={[styles.button, isFilled && styles.filled, style]}
     >
       <AppIcon name={icon} size={iconSize} color={isFilled ? 'background' : color} />
     </SpringPressable>
@@ -55,5 +52,4 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   filled: {borderRadius: '50%', backgroundColor: colors.foreground},
   dimmed: {opacity: 0.8},
-  disabled: {opacity: 0.4},
 }));

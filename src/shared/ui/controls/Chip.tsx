@@ -1,7 +1,8 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {strings} from '../../locale';
-import {createThemedStyles, sizes, spacing} from '../../theme';
-import {AppIcon, type IconName} from '../icon/AppIcon';
+import {createThemedStyles, sizes, spacing, useIsTextLarge} from '../../theme';
+import type {IconName} from '../icon/AppIcon';
+import {InlineIcon} from '../icon/InlineIcon';
 import {AppText} from '../text/AppText';
 import {SpringPressable} from './SpringPressable';
 
@@ -32,6 +33,7 @@ export function Chip({
   style,
 }: ChipProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const color = isSelected ? 'background' : 'foreground';
   return (
     <SpringPressable
@@ -45,11 +47,11 @@ export function Chip({
       style={[styles.target, style]}
     >
       <View style={[styles.chip, isSquare && styles.square, isSelected && styles.selected]}>
-        {icon && <AppIcon name={icon} size={16} color={color} />}
+        {icon && !isTextLarge && <InlineIcon name={icon} size={16} color={color} />}
         <AppText variant="chip" color={color} style={styles.label}>
           {label}
         </AppText>
-        {trailingIcon && <AppIcon name={trailingIcon} size={16} color={color} />}
+        {trailingIcon && <InlineIcon name={trailingIcon} size={16} color={color} />}
       </View>
     </SpringPressable>
   );

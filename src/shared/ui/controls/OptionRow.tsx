@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from '../../locale';
-import {sizes, spacing} from '../../theme';
+import {sizes, spacing, useIsTextLarge} from '../../theme';
 import {AppIcon, type IconName} from '../icon/AppIcon';
 import {AppText} from '../text/AppText';
 import {AppIconButton} from './AppIconButton';
@@ -26,7 +26,6 @@ export interface OptionRowProps
   hasChevron?: boolean;
   /** Shows a clear button instead of the chevron. */
   onClear?: () => void;
-  isDisabled?: boolean;
 }
 
 /** A settings or form row. Its parent supplies the page gutter. */
@@ -40,7 +39,6 @@ export function OptionRow({
   onPress,
   hasChevron = false,
   onClear,
-  isDisabled = false,
   ...pressableProps
 }: OptionRowProps) {
   const chevron = hasChevron && !onClear && (
@@ -52,12 +50,11 @@ export function OptionRow({
     <RowContent {...{icon, title, subtitle, value, isDanger}} trailing={trailing ?? chevron} />
   );
   return (
-    <View style={[styles.container, isDisabled && styles.disabled]}>
+    <View style={styles.container}>
       {onPress ? (
         <SpringPressable
           {...pressableProps}
           aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
-          disabled={isDisabled}
           onPress={() => onPress()}
           pressedScale={0.99}
           style={[styles.row, onClear && styles.rowBeforeClear]}
@@ -80,10 +77,7 @@ export function OptionRow({
   );
 }
 
-interface SwitchRowProps extends Pick<
-  OptionRowProps,
-  'icon' | 'title' | 'subtitle' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<OptionRowProps, 'icon' | 'title' | 'subtitle'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
@@ -102,12 +96,15 @@ export function SwitchRow({isOn, onChange, ...props}: SwitchRowProps) {
 }
 
 function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowContentProps) {
+  const isStacked = useIsTextLarge();
   const color = isDanger ? 'danger' : 'foreground';
   return (
     <>
       {icon && <AppIcon name={icon} color={color} />}
-      <View style={styles.texts}>
-        <View style={[styles.labels, subtitle !== undefined && styles.labelsWithSubtitle]}>
+      <View style={isStacked ? styles.stackedTexts : styles.texts}>
+        <View
+          style={!isStacked && [styles.labels, subtitle !== undefined && styles.labelsWithSubtitle]}
+        >
           <AppText variant="rowTitle" color={color}>
             {title}
           </AppText>
@@ -152,9 +149,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
+  stackedTexts: {flex: 1},
   labels: {flexGrow: 1, flexShrink: 1, gap: 1},
   // A long subtitle wraps by itself, and leaves the value beside it.
   labelsWithSubtitle: {flexBasis: '50%'},
   value: {maxWidth: '100%'},
-  disabled: {opacity: 0.4},
 });

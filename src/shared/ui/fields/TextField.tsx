@@ -1,45 +1,52 @@
-import {useState, type ReactNode, type Ref} from 'react';
-import {
-  Platform,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
-import {createThemedStyles, sizes, spacing, textStyles, useAppTheme} from '../../theme';
+import {useContext, useEffect, useRef, useState, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {sizes, spacing, textStyles} from '../../theme';
+import {FieldTrackerContext} from '../keyboard/FormScrollView';
 import {AppText} from '../text/AppText';
 import {InlineError} from '../text/InlineError';
+import {FIELD_TEXT_PADDING, FieldFrame} from './FieldFrame';
+import {ThemedTextInput, type ThemedTextInputProps} from './ThemedTextInput';
 
-export interface TextFieldProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+export interface TextFieldProps extends Omit<ThemedTextInputProps, 'onFocus' | 'onBlur'> {
   /** The accessible name, also shown above the field unless `isLabelHidden` is set. */
   label: string;
   isLabelHidden?: boolean;
   hasPrompt?: boolean;
   error?: string;
+  /** Shown under the field while there is no error. */
+  hint?: string;
   leading?: ReactNode;
-  /** A control inside the field, such as an AppIconButton. */
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
 }
+
+/** A multiline input of this height fits above the keyboard with its error. Longer text scrolls. */
+const MAX_WINDOW_SHARE = 0.26;
 
 export function TextField({
   label,
   isLabelHidden = false,
   hasPrompt = false,
   error,
+  hint,
   leading,
   trailing,
   containerStyle,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const {colors, isDark} = useAppTheme();
-  const styles = useStyles();
+  const tracker = useContext(FieldTrackerContext);
+  const bodyRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const body = bodyRef.current;
+    tracker?.trackField(body);
+    return () => tracker?.releaseField(body);
+  }, [isFocused, tracker]);
+
   return (
     <View style={containerStyle}>
       {!isLabelHidden && (
@@ -47,90 +54,43 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <View style={[styles.field, isFocused && styles.focused, !!error && styles.invalid]}>
-        {leading && <View style={styles.leading}>{leading}</View>}
-        {hasPrompt && (
-          <AppText
-            aria-hidden
-            variant="button"
-            style={[styles.prompt, inputProps.multiline && styles.multilinePrompt]}
-          >
-            {'>'}
+      <View ref={bodyRef} onLayout={() => isFocused && tracker?.trackField(bodyRef.current)}>
+        <FieldFrame {...{isFocused, hasPrompt, leading, trailing}} isInvalid={!!error}>
+          <ThemedTextInput
+            aria-label={label}
+            {...inputProps}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={[
+              styles.input,
+              (hasPrompt || !!leading) && styles.inputAfterLeading,
+              inputProps.multiline && [styles.multiline, {maxHeight}],
+              style,
+            ]}
+          />
+        </FieldFrame>
+        {!!error && <InlineError message={error} />}
+        {!error && !!hint && (
+          <AppText variant="metadata" color="textSecondary" style={styles.hint}>
+            {hint}
           </AppText>
         )}
-        <TextInput
-          aria-label={label}
-          cursorColor={colors.foreground}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={Platform.OS === 'android' ? colors.strokeMuted : colors.foreground}
-          selectionHandleColor={colors.foreground}
-          {...inputProps}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            (hasPrompt || !!leading) && styles.inputAfterLeading,
-            inputProps.multiline && styles.multiline,
-            style,
-          ]}
-        />
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {!!error && <InlineError message={error} />}
     </View>
   );
 }
 
-/** Centers one line in a field of 48. */
-const MULTILINE_PADDING = 13.5;
-const {fontFamily, fontSize, lineHeight} = textStyles.body;
-
-const useStyles = createThemedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   label: {paddingTop: spacing.gutter, paddingBottom: 6},
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: sizes.radius,
-    borderWidth: sizes.border,
-    borderColor: colors.fillSubtle,
-    backgroundColor: colors.fillSubtle,
-  },
-  focused: {borderColor: colors.foreground},
-  invalid: {borderColor: colors.danger},
-  leading: {paddingStart: 10},
-  prompt: {paddingStart: spacing.md},
-  multilinePrompt: {
-    alignSelf: 'flex-start',
-    paddingTop: MULTILINE_PADDING - sizes.border,
-  },
-  // The input and the trailing control overlap the border, to be 48 high in a field of 48.
-  trailing: {margin: -sizes.border},
-  // A single-line input has no lineHeight, which would shift its text down on iOS.
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
-    marginVertical: -sizes.border,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    fontFamily,
-    fontSize,
-    color: colors.foreground,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    paddingVertical: FIELD_TEXT_PADDING.vertical,
   },
-  inputAfterLeading: {paddingStart: 9},
+  inputAfterLeading: {paddingStart: FIELD_TEXT_PADDING.afterLeading},
   multiline: {
-    maxHeight: 220,
-    paddingVertical: MULTILINE_PADDING,
-    lineHeight,
+    lineHeight: textStyles.body.lineHeight,
     textAlignVertical: 'top',
   },
-}));
+  hint: {paddingTop: spacing.sm},
+});

@@ -1,4 +1,4 @@
-import {Platform, View} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, sizes, spacing} from '../../theme';
 import {SpringPressable} from '../controls/SpringPressable';
@@ -9,9 +9,13 @@ interface AppTabBarProps {
   tabs: {label: string; icon: IconName; isSelected: boolean; onPress: () => void}[];
 }
 
+/** The width that the longest label needs at the default text size. */
+const MIN_TAB_WIDTH = 70;
+
 export function AppTabBar({tabs}: AppTabBarProps) {
   const styles = useStyles();
   const {bottom, left, right} = useSafeAreaInsets();
+  const maxLabelScale = useWindowDimensions().width / tabs.length / MIN_TAB_WIDTH;
   const padding = {
     paddingBottom: Math.max(bottom, spacing.xs),
     paddingLeft: left,
@@ -28,6 +32,9 @@ export function AppTabBar({tabs}: AppTabBarProps) {
             role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={label}
             aria-selected={isSelected}
+            // At the largest text sizes, iOS shows the label enlarged during a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             haptic="selection"
             onPress={() => onPress()}
             pressedScale={0.94}
@@ -44,7 +51,7 @@ export function AppTabBar({tabs}: AppTabBarProps) {
                 <AppText
                   variant={isSelected ? 'tag' : 'caption'}
                   color={color}
-                  maxFontSizeMultiplier={1.15}
+                  maxFontSizeMultiplier={maxLabelScale}
                   numberOfLines={1}
                 >
                   {label}

@@ -1,5 +1,5 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {spacing} from '../../theme';
+import {spacing, useIsTextLarge} from '../../theme';
 import {AppButton, type AppButtonProps} from '../controls/AppButton';
 import {AppIcon, type IconName} from '../icon/AppIcon';
 import {AppText} from '../text/AppText';
@@ -15,10 +15,11 @@ interface BannerProps {
 }
 
 export function Banner({icon, title, message, actions = [], isDanger = false, style}: BannerProps) {
+  const isTextLarge = useIsTextLarge();
   const color = isDanger ? 'danger' : 'foreground';
   return (
     <HardShadowBox isDanger={isDanger} style={style} contentStyle={styles.content}>
-      <AppIcon name={icon} size={28} color={color} />
+      {!isTextLarge && <AppIcon name={icon} size={28} color={color} />}
       <View style={styles.texts}>
         <AppText variant="button" color={color}>
           {title}

@@ -21,19 +21,21 @@ interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
 const SHORT_WINDOW_HEIGHT = 640;
 /** Below this height at the default text size, the icon would push the action out of view. */
 const MIN_HEIGHT_WITH_ICON = 280;
+const MIN_HEIGHT_WITH_SPACING = 200;
 
 /** An empty, no-results or error state. It fills its parent, and scrolls when it does not fit. */
 export function EmptyState({icon, title, message, action, refreshControl}: EmptyStateProps) {
   const {height: windowHeight, fontScale} = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight);
   const hasIcon = height >= MIN_HEIGHT_WITH_ICON * Math.min(fontScale, 1.5);
+  const isTight = height < MIN_HEIGHT_WITH_SPACING * fontScale;
   return (
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={styles.container}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isTight && styles.tightContent]}
     >
       {hasIcon && (
         <View style={styles.icon}>
@@ -48,7 +50,13 @@ export function EmptyState({icon, title, message, action, refreshControl}: Empty
           {message}
         </AppText>
       )}
-      {action && <AppButton {...action} variant="outline" style={styles.action} />}
+      {action && (
+        <AppButton
+          {...action}
+          variant="outline"
+          style={[styles.action, isTight && styles.tightAction]}
+        />
+      )}
     </ScrollView>
   );
 }
@@ -62,6 +70,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.gutter,
   },
+  tightContent: {gap: spacing.xs, paddingVertical: spacing.xs},
+  tightAction: {marginTop: spacing.xs},
   text: {maxWidth: 320, textAlign: 'center'},
   icon: {marginBottom: spacing.md},
   action: {minWidth: 140, maxWidth: '100%', marginTop: spacing.md},

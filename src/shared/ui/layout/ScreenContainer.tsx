@@ -1,7 +1,8 @@
-import {useState, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, useWindowDimensions, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, spacing} from '../../theme';
+import {KeyboardInsetView} from '../keyboard/KeyboardInsetView';
 import {MessageHost} from '../messages/MessageHost';
 
 export interface ScreenContainerProps {
@@ -10,50 +11,51 @@ export interface ScreenContainerProps {
   header?: ReactNode;
   /** Pinned to the bottom, above the keyboard. It has the page gutter. */
   footer?: ReactNode;
+  /** A hidden footer keeps its state. */
+  isFooterHidden?: boolean;
   children: ReactNode;
 }
 
-/** The root of every screen, and the only component that compensates for the keyboard. */
+/** The root of every screen. It keeps its content clear of the system bars and the keyboard. */
 export function ScreenContainer({
   presentation = 'stack',
   header,
   footer,
+  isFooterHidden = false,
   children,
 }: ScreenContainerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const [screenHeight, setScreenHeight] = useState(windowHeight);
   const isSheet = presentation === 'modal' && Platform.OS === 'ios';
-  // KeyboardAvoidingView assumes that it starts at the top of the window, which a sheet does not.
-  const screenTop = isSheet ? windowHeight - screenHeight : 0;
   const padding = {
     paddingTop: isSheet ? spacing.sm : insets.top,
-    paddingBottom: presentation === 'tab' ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={screenTop - padding.paddingBottom}
-      onLayout={event => isSheet && setScreenHeight(event.nativeEvent.layout.height)}
-      style={styles.screen}
+    <KeyboardInsetView
+      anchor={isSheet ? 'bottom' : 'top'}
+      minInset={presentation === 'tab' ? 0 : Math.max(insets.bottom, footer ? spacing.sm : 0)}
+      style={[styles.screen, padding]}
     >
-      <View style={[styles.fill, padding]}>
-        {header}
-        <View style={styles.fill}>
-          {children}
-          <MessageHost />
-        </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+      {header}
+      <View style={styles.fill}>
+        {children}
+        <MessageHost />
       </View>
-    </KeyboardAvoidingView>
+      {footer && <View style={[styles.footer, isFooterHidden && styles.hidden]}>{footer}</View>}
+    </KeyboardInsetView>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   fill: {flex: 1},
-  footer: {gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
+  hidden: {display: 'none'},
+  footer: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
 }));

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {strings} from '../../locale';
 import {sizes, spacing} from '../../theme';
 import {AppIconButton} from '../controls/AppIconButton';
@@ -17,7 +17,11 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** The width that the longest title and the back button need at the default text size. */
+const MIN_HEADER_WIDTH = 265;
+
 export function ScreenHeader({title, onBack, onCancel, actions, trailing}: ScreenHeaderProps) {
+  const maxTitleScale = useWindowDimensions().width / MIN_HEADER_WIDTH;
   return (
     <View style={styles.header}>
       {onBack && (
@@ -38,7 +42,7 @@ export function ScreenHeader({title, onBack, onCancel, actions, trailing}: Scree
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.2}>
+          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={maxTitleScale}>
             {title}
           </AppText>
         )}
@@ -55,9 +59,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   leading: {marginStart: -spacing.md},
   // The pixel font's glyphs are drawn above the center of their line.
-  title: {flexGrow: 1, flexShrink: 1, paddingTop: 2},
+  title: {flexGrow: 1, paddingTop: 2},
   actions: {flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginEnd: -spacing.md},
 });

@@ -1,6 +1,7 @@
 import type {Ref} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, type ScrollView} from 'react-native';
 import {spacing} from '../../theme';
+import {FormScrollView} from '../keyboard/FormScrollView';
 import {MessageSpacer} from '../messages/MessageSpacer';
 import {ScreenContainer, type ScreenContainerProps} from './ScreenContainer';
 
@@ -10,20 +11,17 @@ interface ScrollScreenProps extends ScreenContainerProps {
 
 /** A screen whose content scrolls inside the page gutter: a form, or a page of rows. */
 export function ScrollScreen({scrollRef, children, ...containerProps}: ScrollScreenProps) {
+  const hasBottomBar = containerProps.presentation === 'tab' || !!containerProps.footer;
   return (
     <ScreenContainer {...containerProps}>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView ref={scrollRef} hasBottomEdge={hasBottomBar} contentStyle={styles.content}>
         {children}
         <MessageSpacer />
-      </ScrollView>
+      </FormScrollView>
     </ScreenContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
+  content: {paddingHorizontal: spacing.gutter},
 });

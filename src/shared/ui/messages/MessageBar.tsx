@@ -30,7 +30,7 @@ export function MessageBar({message, store}: {message: BarMessage; store: Messag
         variant="chip"
         color="background"
         maxFontSizeMultiplier={1.5}
-        numberOfLines={action && kind !== 'error' ? 2 : undefined}
+        numberOfLines={action && kind !== 'error' ? 3 : undefined}
         style={styles.text}
       >
         {text}

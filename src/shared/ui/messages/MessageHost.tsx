@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: '50%',
+    maxHeight: '60%',
     backgroundColor: colors.background,
   },
   content: {gap: 6, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs},

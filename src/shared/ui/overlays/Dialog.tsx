@@ -1,9 +1,11 @@
 import {useEffect, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, durationsMs, spacing} from '../../theme';
 import {AppButton, type AppButtonProps} from '../controls/AppButton';
+import {FormScrollView} from '../keyboard/FormScrollView';
+import {KeyboardInsetView} from '../keyboard/KeyboardInsetView';
 import {HardShadowBox} from '../layout/HardShadowBox';
 import {AppText} from '../text/AppText';
 import {OverlayModal} from './OverlayModal';
@@ -34,20 +36,19 @@ function DialogContent({title, message, actions, onClose, children}: DialogProps
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
   useEffect(() => opacity.set(withTiming(1, {duration: durationsMs.fast})), [opacity]);
-  const padding = {paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg};
   return (
     <Animated.View style={[styles.scrim, fadeStyle]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.viewport, padding]}
-        >
-          <View
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <HardShadowBox style={styles.box} contentStyle={styles.content}>
+      <KeyboardInsetView
+        minInset={insets.bottom}
+        style={[styles.viewport, {paddingTop: insets.top}]}
+      >
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <HardShadowBox style={styles.box} contentStyle={styles.boxContent}>
+          <FormScrollView isHeightFitted contentStyle={styles.content}>
             <AppText role="heading" variant="heading" style={styles.text}>
               {title}
             </AppText>
@@ -57,30 +58,37 @@ function DialogContent({title, message, actions, onClose, children}: DialogProps
               </AppText>
             )}
             {children}
-            <View style={styles.actions}>
-              {actions.map(action => (
-                <AppButton key={action.label} variant="outline" {...action} style={styles.action} />
-              ))}
-            </View>
-          </HardShadowBox>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </FormScrollView>
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <AppButton key={action.label} variant="outline" {...action} style={styles.action} />
+            ))}
+          </View>
+        </HardShadowBox>
+      </KeyboardInsetView>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  fill: {flex: 1},
   scrim: {flex: 1, backgroundColor: colors.scrim},
   viewport: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
   },
-  box: {width: '100%', maxWidth: 340},
-  content: {gap: 10, padding: spacing.gutter},
+  // A dialog that does not fit shrinks: its text scrolls, and its actions stay in view.
+  box: {flexShrink: 1, width: '100%', maxWidth: 340, marginVertical: spacing.sm},
+  boxContent: {flexShrink: 1, overflow: 'hidden'},
+  content: {gap: 10, padding: spacing.gutter, paddingBottom: spacing.sm},
   text: {textAlign: 'center'},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 10},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    padding: spacing.gutter,
+    paddingTop: spacing.md,
+  },
   action: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
 }));

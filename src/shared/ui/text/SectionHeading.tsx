@@ -27,6 +27,14 @@ export function SectionHeading({title, count, isDanger = false, style}: SectionH
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', gap: spacing.md, paddingTop: spacing.gutter, paddingBottom: 6},
-  title: {flex: 1},
+  // A count that does not fit beside the title wraps under it.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingTop: spacing.gutter,
+    paddingBottom: 6,
+  },
+  title: {flexShrink: 1},
 });

@@ -12,7 +12,7 @@ export function Tag({label, isDanger = false}: TagProps) {
   const styles = useStyles();
   return (
     <View style={[styles.tag, isDanger && styles.danger]}>
-      <AppText variant="tag" maxFontSizeMultiplier={1.5} color={isDanger ? 'danger' : 'foreground'}>
+      <AppText variant="tag" color={isDanger ? 'danger' : 'foreground'}>
         {label}
       </AppText>
     </View>

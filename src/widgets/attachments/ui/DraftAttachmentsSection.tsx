@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, Linking, StyleSheet, View} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 import {MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT} from '../../../entities/attachment';
 import type {AttachmentSource, DraftAttachmentsState} from '../../../features/attach-file';
 import {strings} from '../../../shared/locale';
@@ -29,11 +29,6 @@ export function DraftAttachmentsSection({draft}: {draft: DraftAttachmentsState})
   const {menu, errors} = strings.attachments;
   const settingsAction = {label: errors.openSettings, onPress: () => void Linking.openSettings()};
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setIsMenuVisible(true);
-  }
-
   if (draft.savedQuery.isLoadingError) {
     return <LoadFailure onRetry={() => void draft.savedQuery.refetch()} />;
   }
@@ -46,7 +41,7 @@ export function DraftAttachmentsSection({draft}: {draft: DraftAttachmentsState})
           action={draft.failure.needsPermission ? settingsAction : undefined}
         />
       )}
-      <AddAttachmentRow draft={draft} onPress={openMenu} />
+      <AddAttachmentRow draft={draft} onPress={() => setIsMenuVisible(true)} />
       <ActionSheet
         isVisible={isMenuVisible}
         title={menu.title}

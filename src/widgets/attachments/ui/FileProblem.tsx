@@ -10,7 +10,7 @@ export function getProblemMessage({problem, kind}: AttachmentFile): string {
   return kind === 'image' ? problems.image : problems.media;
 }
 
-/** Takes the place of a thumbnail or a player. */
+/** Replaces a thumbnail or a player. */
 export function FileProblem({file}: {file: AttachmentFile}) {
   return (
     <View accessible aria-live="polite" style={styles.problem}>

@@ -1,19 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {summarizeSyncStatus, useSyncStatus} from '../../../features/sync-tasks';
 import {strings} from '../../../shared/locale';
 import {sizes, spacing} from '../../../shared/theme';
 import {AppIcon, AppText, BusyIndicator, SpringPressable} from '../../../shared/ui';
 
 const STATE_ICONS = {synced: 'cloud', waiting: 'cloudUpload', problem: 'alert'} as const;
-/** The gutter, the page title at its largest font scale, and the search button. */
-const RESERVED_HEADER_WIDTH = 208;
 
 /** The status for a page header. It opens the Server page. */
 export function SyncIndicator() {
   const navigation = useNavigation();
   const status = useSyncStatus();
-  const maxWidth = useWindowDimensions().width - RESERVED_HEADER_WIDTH;
   if (!status.isConnected) return null;
 
   const {state, label} = summarizeSyncStatus(status);
@@ -22,7 +19,7 @@ export function SyncIndicator() {
     <SpringPressable
       aria-label={strings.sync.statusLabel(label)}
       onPress={() => navigation.navigate('ServerConnection')}
-      style={[styles.indicator, {maxWidth}]}
+      style={styles.indicator}
     >
       {state === 'syncing' ? (
         <BusyIndicator color={color} />
