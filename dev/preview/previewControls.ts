@@ -5,6 +5,7 @@ import {seedReminders, type ReminderSeed} from '../sampleData/seedReminders';
 import {installAirplaneMode} from './device/airplaneMode';
 import {returnToForeground} from './device/appState';
 import {installFontScale, setFontScale} from './device/fontScale';
+import {installStandInKeyboard} from './device/standInKeyboard';
 import type {BrowserPlatform, InitialDeviceState} from './platform/createBrowserPlatform';
 
 export type PreviewControls = ReturnType<typeof installPreviewControls>;
@@ -26,6 +27,7 @@ export function installPreviewControls(platform: BrowserPlatform, runtime: AppRu
     platform,
     runtime,
     airplaneMode: installAirplaneMode(platform.networkMonitor),
+    keyboard: installStandInKeyboard(platform.keyboardMonitor),
     returnToForeground,
     setFontScale,
     changeNotificationSettings(changes: Partial<NotificationSystemStatus>) {

@@ -1,6 +1,5 @@
 import {captureScreen, expect, test} from '../support';
-
-const getButton = (page, name) => page.getByRole('button', {name});
+import {getButton} from '../support/locators';
 
 test('permission banner', async ({app}) => {
   await app.open({time: '2027-01-11T12:00', permission: 'denied'});
@@ -16,7 +15,7 @@ test('snooze', async ({app, page}) => {
   await getButton(page, 'Snooze').click();
   await captureScreen(app, 'detail-snooze-sheet');
 
-  await getButton(page, '1 hour').click();
+  await getButton(page, /^1 hour/).click();
   await expect(getButton(page, /^Snoozed/)).toBeVisible();
   await captureScreen(app, 'detail-snoozed');
 });

@@ -1,11 +1,10 @@
 import {captureScreen, expect, test} from '../support';
+import {getButton} from '../support/locators';
 
 const LONG_TITLE = 'Ask the landlord about the boiler service and the meter reading. '
   .repeat(4)
   .slice(0, 250);
 const LONG_NOTES = 'The boiler makes a noise at night 🔧 מים חמים. '.repeat(220).slice(0, 10_000);
-
-const getButton = (page, name) => page.getByRole('button', {name});
 
 test('active list', async ({app, page}) => {
   await app.open({time: '2027-01-11T12:00', sampleData: true});
@@ -162,7 +161,16 @@ test('detail of a deleted reminder', async ({app, page}) => {
   await captureScreen(app, 'detail-missing');
 });
 
-test('database that cannot be opened', async ({app, page}) => {
+test('detail that fails to load', async ({app, page}) => {
+  await app.open({reminders: [{title: 'Milk'}]});
+  await expect(getButton(page, 'Milk')).toBeVisible();
+  await app.failNextWrite({pattern: /FROM reminders\s+WHERE id = \?/});
+  await getButton(page, 'Milk').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'detail-error');
+});
+
+test('database of a newer version', async ({app, page}) => {
   await app.open();
   await page.evaluate(async () => {
     const {services} = await window.preview.runtime.getSession();
@@ -170,5 +178,14 @@ test('database that cannot be opened', async ({app, page}) => {
   });
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(app, 'start-failed');
+  await captureScreen(app, 'start-newer-data');
+});
+
+test('screen that throws while rendering', async ({app, page}) => {
+  await app.open();
+  await app.breakDatePicker();
+  await getButton(page, 'Create a reminder').click();
+  await getButton(page, /^Date/).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'render-error');
 });

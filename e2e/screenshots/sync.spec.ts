@@ -43,7 +43,7 @@ test('sign-in form', async ({app, page, server}) => {
   await captureError(app, 'server-required-fields');
 
   await fillLogin(page, 'tasks.example.org', TEST_LOGIN);
-  await captureScreen(app, 'server-form-filled', {variants: ['light', 'dark']});
+  await captureScreen(app, 'server-form-filled');
 
   await fillLogin(page, server.url, {...TEST_LOGIN, password: 'wrong-password'});
   await getButton(page, 'Connect').click();

@@ -94,6 +94,11 @@ export class AppDriver {
     await this.page.evaluate(value => window.preview.setFontScale(value), scale);
   }
 
+  /** From now on, a stand-in covers the bottom of the window while a text field has focus. */
+  async enableKeyboard() {
+    await this.page.evaluate(() => window.preview.keyboard.setEnabled(true));
+  }
+
   async setSafeAreaInsets(insets: {top: number; bottom: number}) {
     const session = await this.getCdpSession();
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
@@ -113,6 +118,15 @@ export class AppDriver {
       value => window.preview.platform.sqlDriver.failNextWrite(value),
       filter,
     );
+  }
+
+  /** Makes the date picker throw when it renders. */
+  async breakDatePicker() {
+    await this.page.evaluate(() => {
+      window.preview.platform.DatePicker = () => {
+        throw new Error('DatePicker failed to render');
+      };
+    });
   }
 
   async fillDisk() {
@@ -198,8 +212,8 @@ export class AppDriver {
     await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   }
 
-  async expectAccessible() {
-    await expectNoAccessibilityViolations(this.page);
+  async expectAccessible(screenName = 'the screen') {
+    await expectNoAccessibilityViolations(this.page, screenName);
   }
 
   private async waitForStart() {

@@ -8,12 +8,19 @@ const STANDARD_VARIANT = {
   fontScale: 1,
 };
 
+const SMALL_VARIANT = {
+  ...STANDARD_VARIANT,
+  viewport: {width: 320, height: 568},
+  insets: {top: 20, bottom: 0},
+};
+
 const VARIANTS = {
   light: STANDARD_VARIANT,
   dark: {...STANDARD_VARIANT, colorScheme: 'dark' as const},
-  small: {...STANDARD_VARIANT, viewport: {width: 320, height: 568}, insets: {top: 20, bottom: 0}},
+  small: SMALL_VARIANT,
   large: {...STANDARD_VARIANT, viewport: {width: 430, height: 932}, insets: {top: 59, bottom: 34}},
   'large-text': {...STANDARD_VARIANT, fontScale: 2},
+  'small-large-text': {...SMALL_VARIANT, fontScale: 2},
 };
 
 type VariantName = keyof typeof VARIANTS;
@@ -28,8 +35,10 @@ interface CaptureOptions {
 const ANIMATION_DURATION_MS = 400;
 const DEFAULT_VARIANTS = (process.env.VARIANTS?.split(',') ??
   Object.keys(VARIANTS)) as VariantName[];
+const AUDITED_VARIANTS: VariantName[] = ['light', 'dark'];
 
-async function applyVariant(app: AppDriver, variant: typeof STANDARD_VARIANT) {
+export async function applyVariant(app: AppDriver, name: VariantName) {
+  const variant = VARIANTS[name];
   await app.setSafeAreaInsets(variant.insets);
   await app.page.setViewportSize(variant.viewport);
   await app.page.emulateMedia({colorScheme: variant.colorScheme});
@@ -37,7 +46,7 @@ async function applyVariant(app: AppDriver, variant: typeof STANDARD_VARIANT) {
   await app.page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
-/** Writes `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
+/** Writes `screenshots/<variant>/<name>.png` for each variant, and runs axe on light and dark. */
 export async function captureScreen(
   app: AppDriver,
   name: string,
@@ -45,10 +54,11 @@ export async function captureScreen(
 ): Promise<void> {
   await app.page.mouse.move(0, 0);
   for (const variantName of variants) {
-    await applyVariant(app, VARIANTS[variantName]);
+    await applyVariant(app, variantName);
     await scrollTo?.evaluate(element => element.scrollIntoView({block: 'center'}));
     await app.page.screenshot({path: `screenshots/${variantName}/${name}.png`});
+    if (AUDITED_VARIANTS.includes(variantName))
+      await app.expectAccessible(`${variantName}/${name}`);
   }
-  await applyVariant(app, STANDARD_VARIANT);
-  await app.expectAccessible();
+  await applyVariant(app, 'light');
 }

@@ -4,27 +4,32 @@ import {Dimensions, type TextProps} from 'react-native';
 
 interface ReactFiber {
   memoizedProps: TextProps | null;
-  return: ReactFiber | null;
+  stateNode: unknown;
+  child: ReactFiber | null;
+  sibling: ReactFiber | null;
 }
 
 const SCALED_ATTRIBUTE = 'data-font-scaled';
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] :is(span, a)';
-/** The number of components between a DOM element and the Text or TextInput that renders it. */
-const MAX_FIBER_DEPTH = 6;
+const RENDER_DELAY_MS = 50;
 
 let fontScale = 1;
 
-/** Reads the Text props that limit scaling, which react-native-web does not pass to the DOM. */
-function getMaximumScale(element: Element): number {
-  const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber$')) ?? '';
-  let fiber = Reflect.get(element, fiberKey) as ReactFiber | null | undefined;
-  for (let depth = 0; fiber && depth < MAX_FIBER_DEPTH; depth += 1, fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    if (fiber.memoizedProps?.maxFontSizeMultiplier)
-      return fiber.memoizedProps.maxFontSizeMultiplier;
+/** Reads `maxFontSizeMultiplier` from React's tree, since it does not reach the DOM. */
+function readMaximumScales(): Map<unknown, number> {
+  const scaleByElement = new Map<unknown, number>();
+  function visitFibers(firstFiber: ReactFiber | null, inheritedScale: number) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      const scale = fiber.memoizedProps?.maxFontSizeMultiplier ?? inheritedScale;
+      scaleByElement.set(fiber.stateNode, scale);
+      visitFibers(fiber.child, scale);
+    }
   }
-  const parentText = element.parentElement?.closest('[dir="auto"]');
-  return parentText ? getMaximumScale(parentText) : Infinity;
+  const root = document.getElementById('root')!;
+  const containerKey = Object.keys(root).find(key => key.startsWith('__reactContainer$'))!;
+  const container = Reflect.get(root, containerKey) as {stateNode: {current: ReactFiber}};
+  visitFibers(container.stateNode.current, Infinity);
+  return scaleByElement;
 }
 
 function scaleTextElements() {
@@ -35,8 +40,9 @@ function scaleTextElements() {
     const {fontSize, lineHeight} = getComputedStyle(element);
     return {element, fontSize, lineHeight};
   });
+  const maximumScales = readMaximumScales();
   for (const {element, fontSize, lineHeight} of measurements) {
-    const scale = Math.min(fontScale, getMaximumScale(element));
+    const scale = Math.min(fontScale, maximumScales.get(element) ?? Infinity);
     element.style.setProperty('--scaled-font-size', `calc(${fontSize} * ${scale})`);
     element.style.setProperty('--scaled-line-height', `calc(${lineHeight} * ${scale})`);
     element.setAttribute(SCALED_ATTRIBUTE, '');
@@ -49,6 +55,8 @@ const mutationObserver = new MutationObserver(scaleTextElements);
 export function installFontScale(): void {
   Dimensions.addEventListener('change', dimensions => {
     dimensions.window.fontScale = fontScale;
+    // Some limits depend on the window's width, so they are read again after the next render.
+    setTimeout(scaleTextElements, RENDER_DELAY_MS);
   });
 }
 

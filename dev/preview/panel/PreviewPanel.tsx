@@ -85,6 +85,13 @@ function PhoneSection({controls}: PanelProps) {
         />
       </label>
       <label>
+        On-screen keyboard
+        <input
+          type="checkbox"
+          onChange={event => controls.keyboard.setEnabled(event.target.checked)}
+        />
+      </label>
+      <label>
         Notifications
         <select
           value={systemStatus.permission}

@@ -32,19 +32,19 @@ body {
 }
 
 /* A phone draws no persistent scroll bar, and no focus ring around a text field. */
-#root * {
+body:has(> #root) * {
   scrollbar-width: none;
 }
-#root :is(input, textarea) {
+:is(input, textarea)[dir] {
   outline: none;
 }
 
-#root ::selection {
+[dir]::selection {
   background: #8886;
 }
 
 /* A multiline TextInput grows with its text on a phone. */
-#root textarea {
+textarea[dir] {
   field-sizing: content;
 }
 

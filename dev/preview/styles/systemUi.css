@@ -94,3 +94,19 @@
   background: light-dark(#1a56b8, #a8c7fa);
   color: light-dark(#fff, #062e6f);
 }
+
+.keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 10000;
+  align-content: center;
+  background: light-dark(#d1d4da, #2b2c2f);
+  color: light-dark(#44464b, #b4b6bc);
+  font:
+    14px system-ui,
+    sans-serif;
+  text-align: center;
+}
+.keyboard::after {
+  content: 'System keyboard';
+}
