@@ -106,3 +106,11 @@ test('carries a typed line into the editor', async ({page}) => {
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue('Call mum');
   await expect(page.getByRole('radio', {name: 'Tomorrow'})).toBeChecked();
 });
+
+test('warns that a repeat does not stop at the end that was typed', async ({app, page}) => {
+  await app.open();
+
+  await page.getByRole('textbox', {name: 'Quick add'}).fill('Antibiotics daily 8pm for 7 days');
+
+  await expect(page.getByText('Repeats have no end date.')).toBeVisible();
+});

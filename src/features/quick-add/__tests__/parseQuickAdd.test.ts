@@ -78,6 +78,17 @@ it.each([
   });
 });
 
+it.each([
+  ['Antibiotics every day 8am for 7 days', true],
+  ['Physio every monday for six weeks', true],
+  ['Pills daily until 20 jan', true],
+  ['Meditate for 20 min every day', false],
+  ['Fast until 2pm every monday', false],
+  ['Pack for 3 days tomorrow', false],
+])('reports whether "%s" gives a repeat an end', (line, isExpected) => {
+  expect(parseQuickAdd(line, buildContext()).hasIgnoredRepeatEnd).toBe(isExpected);
+});
+
 describe('context', () => {
   it.each([
     ['month-first locales', 'Tax 3/4', {languageTag: 'en-US'}, 'Tax | 2027-03-04'],

@@ -10,6 +10,9 @@ const REQUEST_PREFIX =
   /^(?:please )?(?:remind me (?:about|of|that)|(?:remind me|(?:set (?:a )?)?reminder|don['’]?t forget)(?::| to)) /i;
 const MORNING_TITLE = /^(?:wake|get up|(?:set (?:an |the |my )?)?alarm|breakfast|morning)\b/i;
 const EVENING_TITLE = /^(?:dinner|supper|drinks|bedtime|evening)\b/i;
+/** "for 7 days" and "until friday", but not "for 20 min" or "until 5pm". */
+const REPEAT_END =
+  /\b(?:for (?:the next )?\w+ (?:day|week|month)s?\b|(?:until|till) (?!noon|midnight|\d+(?::\d| ?[ap]m))\w)/i;
 
 export interface RecognizedPhrase extends TextRange {
   /** The chip that shows it. */
@@ -25,6 +28,8 @@ export interface QuickAddResult {
   phrases: RecognizedPhrase[];
   /** A repeat that no rule can express. Its words stay in the title. */
   unsupportedRepeat: {text: string; needsSeveralReminders: boolean} | null;
+  /** True when the title gives the repeat an end, which no rule has. */
+  hasIgnoredRepeatEnd: boolean;
 }
 
 /** In "sat 16 jan", the weekday only describes the date after it. */
@@ -123,5 +128,6 @@ export function parseQuickAdd(
           needsSeveralReminders: unsupportedRepeat.repeat === 'compound',
         }
       : null,
+    hasIgnoredRepeatEnd: meaning.repeat !== undefined && REPEAT_END.test(title),
   };
 }

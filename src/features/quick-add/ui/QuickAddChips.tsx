@@ -17,9 +17,12 @@ interface QuickAddChipsProps {
   onDismiss: (kind: RecognizedPhrase['kind']) => void;
 }
 
-function describeUnsupportedRepeat(repeat: NonNullable<QuickAddResult['unsupportedRepeat']>) {
-  const {severalReminders, unsupportedRepeat} = strings.quickAdd;
-  return (repeat.needsSeveralReminders ? severalReminders : unsupportedRepeat)(repeat.text);
+function describeRepeatLimit({unsupportedRepeat, hasIgnoredRepeatEnd}: QuickAddResult) {
+  const text = strings.quickAdd;
+  if (unsupportedRepeat?.needsSeveralReminders)
+    return text.severalReminders(unsupportedRepeat.text);
+  if (unsupportedRepeat) return text.unsupportedRepeat(unsupportedRepeat.text);
+  return hasIgnoredRepeatEnd ? text.noRepeatEnd : null;
 }
 
 export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
@@ -32,9 +35,8 @@ export function QuickAddChips({preview, onDismiss}: QuickAddChipsProps) {
   const dueLabel = formatDue(buildSchedule(timing, displayTime.timeZone), displayTime);
   const repeatLabel = timing.repeatRule && formatRepeatLabel(timing.repeatRule, displayTime);
   const hasDuePhrase = phrases.some(phrase => phrase.kind === 'due');
-  const warning = unsupportedRepeat
-    ? describeUnsupportedRepeat(unsupportedRepeat)
-    : describePassedAlert(timing, defaultAlertTime, displayTime);
+  const warning =
+    describeRepeatLimit(preview) ?? describePassedAlert(timing, defaultAlertTime, displayTime);
   return (
     <View collapsable={false} aria-live="polite" style={styles.chips}>
       {hasDuePhrase && (

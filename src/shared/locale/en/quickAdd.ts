@@ -6,6 +6,7 @@ export const quickAdd = {
   openEditor: 'Open in editor',
   repeatFrom: (repeat: string, date: string) => `${repeat} · ${date}`,
   unsupportedRepeat: (words: string) => `Bitbell can't repeat “${words}”. It stays in the title.`,
+  noRepeatEnd: 'Repeats have no end date. This one alerts until you delete it.',
   added: (title: string, due: string) => `Added for ${due}: “${title}”`,
   addedWithoutDate: (title: string) => `Added with no date: “${title}”`,
   view: 'View',
