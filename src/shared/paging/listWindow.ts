@@ -43,7 +43,7 @@ export interface WindowRequest<Row> {
 }
 
 /** The first and the last list index in the viewport. */
-export interface VisibleRange {
+interface VisibleRange {
   startIndex: number;
   endIndex: number;
 }
