@@ -50,7 +50,7 @@ export function QuickAddField({
 
   return (
     <FieldFrame
-      hasPrompt
+      hasPrompt={!isTextLarge}
       isFocused={isFocused}
       isInvalid={isInvalid}
       trailing={trailing}

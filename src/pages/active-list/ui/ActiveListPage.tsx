@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {PermissionBanner} from '../../../features/schedule-alerts';
 import {useIsServerConnected} from '../../../features/sync-tasks';
 import {parseSearchTerms} from '../../../shared/lib';
@@ -60,17 +60,13 @@ export function ActiveListPage() {
     const onPress = () => navigation.navigate('ReminderEditor', {});
     const action = {label: text.empty.action, icon: 'plus', onPress} as const;
     return (
-      <>
-        <ScrollView style={styles.banner}>
-          <Banners />
-        </ScrollView>
-        <EmptyState
-          icon="bell"
-          {...text.empty}
-          action={action}
-          refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
-        />
-      </>
+      <EmptyState
+        icon="bell"
+        {...text.empty}
+        action={action}
+        banners={<Banners />}
+        refreshControl={isServerConnected ? <SyncRefreshControl /> : undefined}
+      />
     );
   }
 
@@ -134,7 +130,6 @@ function Banners() {
 }
 
 const styles = StyleSheet.create({
-  banner: {flexGrow: 0, flexShrink: 0, maxHeight: '60%'},
   syncBanner: {marginHorizontal: spacing.gutter, marginVertical: spacing.sm},
   search: {marginHorizontal: spacing.gutter, marginVertical: spacing.sm},
 });

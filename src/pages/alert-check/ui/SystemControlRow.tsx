@@ -14,14 +14,13 @@ const ICON_BY_SETTING = {
 export function SystemControlRow({setting, state, onFix}: SystemControl & {onFix: () => void}) {
   const text = strings.alerts.check.controls[setting];
   const rowProps = {icon: ICON_BY_SETTING[setting], title: text.title};
-  if (state === 'allowed')
-    return <OptionRow {...rowProps} trailing={<Tag label={text.allowed} />} />;
+  if (state === 'allowed') return <OptionRow {...rowProps} tag={<Tag label={text.allowed} />} />;
   return (
     <>
       <OptionRow
         {...rowProps}
         subtitle={text.advice}
-        trailing={<Tag isDanger label={text.restricted} />}
+        tag={<Tag isDanger label={text.restricted} />}
       />
       <AppButton variant="link" label={text.action} onPress={onFix} style={styles.fixButton} />
     </>

@@ -11,7 +11,12 @@ export function PalettePreview({name, isSelected}: {name: string; isSelected: bo
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="button" maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="button"
+          maxFontSizeMultiplier={1.15}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {name}
         </AppText>
         {isSelected && <CheckboxMark isChecked />}

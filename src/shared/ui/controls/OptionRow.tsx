@@ -14,6 +14,8 @@ interface RowContentProps {
   subtitle?: string;
   value?: string;
   isDanger?: boolean;
+  /** Beside the texts, or under them when the text is large. */
+  tag?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function OptionRow({
   subtitle,
   value,
   isDanger,
+  tag,
   trailing,
   onPress,
   hasChevron = false,
@@ -47,7 +50,7 @@ export function OptionRow({
     </View>
   );
   const content = (
-    <RowContent {...{icon, title, subtitle, value, isDanger}} trailing={trailing ?? chevron} />
+    <RowContent {...{icon, title, subtitle, value, isDanger, tag}} trailing={trailing ?? chevron} />
   );
   return (
     <View style={styles.container}>
@@ -95,7 +98,7 @@ export function SwitchRow({isOn, onChange, ...props}: SwitchRowProps) {
   );
 }
 
-function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowContentProps) {
+function RowContent({icon, title, subtitle, value, isDanger, tag, trailing}: RowContentProps) {
   const isStacked = useIsTextLarge();
   const color = isDanger ? 'danger' : 'foreground';
   return (
@@ -103,7 +106,11 @@ function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowConte
       {icon && <AppIcon name={icon} color={color} />}
       <View style={isStacked ? styles.stackedTexts : styles.texts}>
         <View
-          style={!isStacked && [styles.labels, subtitle !== undefined && styles.labelsWithSubtitle]}
+          style={
+            isStacked
+              ? styles.stackedLabels
+              : [styles.labels, subtitle !== undefined && styles.labelsWithSubtitle]
+          }
         >
           <AppText variant="rowTitle" color={color}>
             {title}
@@ -119,7 +126,9 @@ function RowContent({icon, title, subtitle, value, isDanger, trailing}: RowConte
             {value}
           </AppText>
         )}
+        {isStacked && tag}
       </View>
+      {!isStacked && tag}
       {trailing}
     </>
   );
@@ -149,7 +158,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  stackedTexts: {flex: 1},
+  stackedTexts: {flex: 1, alignItems: 'flex-start'},
+  stackedLabels: {alignSelf: 'stretch'},
   labels: {flexGrow: 1, flexShrink: 1, gap: 1},
   // A long subtitle wraps by itself, and leaves the value beside it.
   labelsWithSubtitle: {flexBasis: '50%'},

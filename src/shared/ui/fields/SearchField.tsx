@@ -1,4 +1,5 @@
 import {strings} from '../../locale';
+import {useIsTextLarge} from '../../theme';
 import {AppIconButton} from '../controls/AppIconButton';
 import {AppIcon} from '../icon/AppIcon';
 import {TextField, type TextFieldProps} from './TextField';
@@ -9,11 +10,12 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
+  const placeholder = useIsTextLarge() ? strings.common.search : props.label;
   return (
     <TextField
       isLabelHidden
       role="searchbox"
-      placeholder={props.label}
+      placeholder={placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,6 +16,8 @@ interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   title: string;
   message?: string;
   action?: Pick<AppButtonProps, 'label' | 'icon' | 'onPress' | 'isBusy'>;
+  /** Shown at the top, and scrolls with the rest. */
+  banners?: ReactNode;
 }
 
 const SHORT_WINDOW_HEIGHT = 640;
@@ -24,45 +26,60 @@ const MIN_HEIGHT_WITH_ICON = 280;
 const MIN_HEIGHT_WITH_SPACING = 200;
 
 /** An empty, no-results or error state. It fills its parent, and scrolls when it does not fit. */
-export function EmptyState({icon, title, message, action, refreshControl}: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  banners,
+  refreshControl,
+}: EmptyStateProps) {
   const {height: windowHeight, fontScale} = useWindowDimensions();
-  const [height, setHeight] = useState(windowHeight);
-  const hasIcon = height >= MIN_HEIGHT_WITH_ICON * Math.min(fontScale, 1.5);
+  const [viewportHeight, setViewportHeight] = useState(windowHeight);
+  const [bannersHeight, setBannersHeight] = useState(0);
+  const height = viewportHeight - bannersHeight;
+  const hasIcon = height >= MIN_HEIGHT_WITH_ICON * fontScale;
   const isTight = height < MIN_HEIGHT_WITH_SPACING * fontScale;
   return (
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       style={styles.container}
-      contentContainerStyle={[styles.content, isTight && styles.tightContent]}
+      contentContainerStyle={styles.scrollContent}
     >
-      {hasIcon && (
-        <View style={styles.icon}>
-          <AppIcon name={icon} size={windowHeight < SHORT_WINDOW_HEIGHT ? 64 : 96} />
-        </View>
+      {banners && (
+        <View onLayout={event => setBannersHeight(event.nativeEvent.layout.height)}>{banners}</View>
       )}
-      <AppText role="heading" variant="heading" style={styles.text}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText variant="secondary" color="textSecondary" style={styles.text}>
-          {message}
+      <View style={[styles.content, isTight && styles.tightContent]}>
+        {hasIcon && (
+          <View style={styles.icon}>
+            <AppIcon name={icon} size={windowHeight < SHORT_WINDOW_HEIGHT ? 64 : 96} />
+          </View>
+        )}
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
         </AppText>
-      )}
-      {action && (
-        <AppButton
-          {...action}
-          variant="outline"
-          style={[styles.action, isTight && styles.tightAction]}
-        />
-      )}
+        {message !== undefined && (
+          <AppText variant="secondary" color="textSecondary" style={styles.text}>
+            {message}
+          </AppText>
+        )}
+        {action && (
+          <AppButton
+            {...action}
+            variant="outline"
+            style={[styles.action, isTight && styles.tightAction]}
+          />
+        )}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   container: {flex: 1},
+  scrollContent: {flexGrow: 1},
   content: {
     flexGrow: 1,
     alignItems: 'center',
