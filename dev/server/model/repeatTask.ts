@@ -20,7 +20,7 @@ export function getNextOccurrenceFields(
     due_date:
       dueAt === null
         ? sentTask.due_date
-        : environment.formatTime(getNextDueAt(environment, storedTask, dueAt)),
+        : environment.formatApiTime(getNextDueAt(environment, storedTask, dueAt)),
     description: environment.isBefore('2.4')
       ? sentTask.description
       : sentTask.description.replaceAll('data-checked="true"', 'data-checked="false"'),

@@ -44,7 +44,7 @@ export function createServerEnvironment({
       return versionCollator.compare(this.version, `v${release}`) < 0;
     },
 
-    formatTime(timestamp: number | null): string {
+    formatApiTime(timestamp: number | null): string {
       if (timestamp === null) return NULL_DATE;
       return new Date(timestamp + utcOffsetMs).toISOString().slice(0, 19) + offsetSuffix;
     },

@@ -10,8 +10,8 @@ export function createTaskStore(environment: ServerEnvironment) {
   const tasks = new Map<number, TaskDocument>();
   let highestId = 0;
 
-  const formatNow = () => environment.formatTime(environment.getTimestamp());
-  const normalizeTime = (text: string | undefined) => environment.formatTime(parseTime(text));
+  const formatNow = () => environment.formatApiTime(environment.getTimestamp());
+  const normalizeTime = (text: string | undefined) => environment.formatApiTime(parseTime(text));
 
   function readReplacedFields(body: Partial<TaskDocument>) {
     const entries = Object.entries(REPLACED_FIELD_DEFAULTS).map(([name, defaultValue]) => [

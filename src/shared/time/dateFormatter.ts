@@ -12,11 +12,11 @@ import {toLocalDateTime} from './timeZone';
 
 export interface DateFormatter {
   /** "18:00" or "6:00 PM". */
-  formatTime(time: LocalTime): string;
+  formatLocalTime(time: LocalTime): string;
   /** "Mon 11 Jan", with the year when it is not the current one. */
   formatDate(date: LocalDate): string;
   /** "Yesterday", "Today" or "Tomorrow", else as `formatDate`. */
-  formatRelativeDate(date: LocalDate): string;
+  formatRelativeLocalDate(date: LocalDate): string;
   /** "11 Jan". */
   formatDayAndMonth(date: LocalDate): string;
   /** "Tomorrow 09:30". */
@@ -57,7 +57,7 @@ export function createDateFormatter(settings: RegionalSettings, today: LocalDate
     return text.replace(/\u202f/g, '\u00a0');
   }
 
-  function formatTime(time: LocalTime): string {
+  function formatLocalTime(time: LocalTime): string {
     const formatName = settings.uses24HourClock ? 'time24' : 'time12';
     return formatUtc(formatName, Date.parse(`${today}T${time}:00Z`));
   }
@@ -67,7 +67,7 @@ export function createDateFormatter(settings: RegionalSettings, today: LocalDate
     return formatUtc(isCurrentYear ? 'date' : 'dateWithYear', getUtcMidnight(date));
   }
 
-  function formatRelativeDate(date: LocalDate): string {
+  function formatRelativeLocalDate(date: LocalDate): string {
     const dayOffset = getDayDifference(today, date);
     if (dayOffset === -1) return strings.dates.yesterday;
     if (dayOffset === 0) return strings.dates.today;
@@ -76,13 +76,13 @@ export function createDateFormatter(settings: RegionalSettings, today: LocalDate
   }
 
   return {
-    formatTime,
+    formatLocalTime,
     formatDate,
-    formatRelativeDate,
+    formatRelativeLocalDate,
     formatDayAndMonth: date => formatUtc('dayAndMonth', getUtcMidnight(date)),
     formatTimestamp(timestamp) {
       const {date, time} = toLocalDateTime(timestamp, settings.timeZone);
-      return `${formatRelativeDate(date)} ${formatTime(time)}`;
+      return `${formatRelativeLocalDate(date)} ${formatLocalTime(time)}`;
     },
     formatWeekday: (weekday, width) =>
       formatUtc(width, getUtcMidnight(findWeekdayOnOrAfter(today, weekday))),

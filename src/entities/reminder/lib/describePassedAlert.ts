@@ -11,5 +11,5 @@ export function describePassedAlert(
 ): string | null {
   const alertTime = time ?? defaultAlertTime;
   if (date === null || toTimestamp({date, time: alertTime}, timeZone) > now) return null;
-  return strings.editor.alertHasPassed(formatter.formatTime(alertTime));
+  return strings.editor.alertHasPassed(formatter.formatLocalTime(alertTime));
 }

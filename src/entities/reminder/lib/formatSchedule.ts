@@ -44,6 +44,6 @@ export function formatRepeatDescription(rule: RepeatRule, displayTime: DisplayTi
 export function formatDue(schedule: Schedule, {timeZone, formatter}: DisplayTime): string {
   const {date, time} = getTiming(schedule, timeZone);
   if (date === null) return '';
-  const dateText = formatter.formatRelativeDate(date);
-  return time === null ? dateText : `${dateText} ${formatter.formatTime(time)}`;
+  const dateText = formatter.formatRelativeLocalDate(date);
+  return time === null ? dateText : `${dateText} ${formatter.formatLocalTime(time)}`;
 }

@@ -10,7 +10,7 @@ function formatOccurrence({reminder, target}: ReminderAlert, displayTime: Displa
   const timing = getTiming(reminder, timeZone);
   const date = reminder.repeatRule === null && timing.date ? timing.date : target.occurrenceKey;
   const dateText = formatter.formatDate(date);
-  return timing.time === null ? dateText : `${dateText} ${formatter.formatTime(timing.time)}`;
+  return timing.time === null ? dateText : `${dateText} ${formatter.formatLocalTime(timing.time)}`;
 }
 
 export function getEntryTitle(entry: PlanEntry): string {

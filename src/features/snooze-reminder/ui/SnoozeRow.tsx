@@ -27,7 +27,7 @@ export function SnoozeRow({reminder}: {reminder: Reminder}) {
   const snoozeActions = choices.map(({label, icon, getEnd}) => ({
     label,
     icon,
-    value: formatter.formatTime(toLocalDateTime(getEnd(now), timeZone).time),
+    value: formatter.formatLocalTime(toLocalDateTime(getEnd(now), timeZone).time),
     onPress() {
       snoozeOccurrence(services, {
         reminderId,

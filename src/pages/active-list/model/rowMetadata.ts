@@ -15,12 +15,12 @@ interface MetadataEntry extends RowMetadataEntry {
 function formatRowDue(reminder: ActiveReminder, group: DueGroup, displayTime: DisplayTime): string {
   if (group !== 'today') return formatDue(reminder, displayTime);
   const {time} = getTiming(reminder, displayTime.timeZone);
-  return time === null ? strings.activeList.allDay : displayTime.formatter.formatTime(time);
+  return time === null ? strings.activeList.allDay : displayTime.formatter.formatLocalTime(time);
 }
 
 function formatSnoozeEnd(snoozedUntil: number, {timeZone, today, formatter}: DisplayTime): string {
   const {date, time} = toLocalDateTime(snoozedUntil, timeZone);
-  return date === today ? formatter.formatTime(time) : formatter.formatTimestamp(snoozedUntil);
+  return date === today ? formatter.formatLocalTime(time) : formatter.formatTimestamp(snoozedUntil);
 }
 
 export function buildRowMetadata(

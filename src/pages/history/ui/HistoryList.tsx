@@ -29,7 +29,7 @@ function DayHeading({heading, isFirst}: {heading: HeadingItem<LocalDate>; isFirs
   const {formatter} = useDisplayTime();
   return (
     <SectionHeading
-      title={formatter.formatRelativeDate(heading.section)}
+      title={formatter.formatRelativeLocalDate(heading.section)}
       count={heading.rowCount}
       style={[styles.heading, isFirst && styles.firstHeading]}
     />

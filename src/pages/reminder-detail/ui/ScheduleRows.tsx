@@ -47,7 +47,7 @@ function AlertRow({reminder}: {reminder: Reminder}) {
   const showFailure = useChangeFailureMessage();
   const {alertEnabled, hasTime, earlyAlertMinutes, alertRepeatMinutes} = reminder;
   const details = [
-    !hasTime && text.alertAt(formatter.formatTime(defaultAlertTime)),
+    !hasTime && text.alertAt(formatter.formatLocalTime(defaultAlertTime)),
     earlyAlertMinutes !== null && formatEarlyAlert(earlyAlertMinutes),
     alertRepeatMinutes !== null && text.alertRepeats(formatAlertInterval(alertRepeatMinutes)),
   ].filter(Boolean);

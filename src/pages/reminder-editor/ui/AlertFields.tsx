@@ -29,7 +29,7 @@ function describeAlert(
   const warning = describePassedAlert(timing, defaultAlertTime, displayTime);
   if (warning !== null) return warning;
   if (timing.time !== null) return undefined;
-  return strings.editor.alertAt(displayTime.formatter.formatTime(defaultAlertTime));
+  return strings.editor.alertAt(displayTime.formatter.formatLocalTime(defaultAlertTime));
 }
 
 export function AlertFields({draft, onChange}: AlertFieldsProps) {

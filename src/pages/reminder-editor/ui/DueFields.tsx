@@ -84,7 +84,7 @@ export function DueFields({timing, onChange}: DueFieldsProps) {
         hasChevron
         icon="clock"
         title={text.time}
-        value={timing.time === null ? text.none : formatter.formatTime(timing.time)}
+        value={timing.time === null ? text.none : formatter.formatLocalTime(timing.time)}
         onPress={() => openPicker('time')}
         onClear={timing.time === null ? undefined : () => onChange({...timing, time: null})}
       />

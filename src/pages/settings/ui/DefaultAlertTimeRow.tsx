@@ -18,7 +18,7 @@ export function DefaultAlertTimeRow({time, onChange}: DefaultAlertTimeRowProps) 
       <OptionRow
         icon="clock"
         {...strings.settings.defaultAlertTime}
-        value={formatter.formatTime(time)}
+        value={formatter.formatLocalTime(time)}
         hasChevron
         onPress={() => setIsPickerVisible(true)}
       />

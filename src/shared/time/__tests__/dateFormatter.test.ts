@@ -8,11 +8,11 @@ function createFormatter(settings = {}) {
 it("follows the phone's 12-hour setting", () => {
   const formatter = createFormatter({languageTag: 'en-US', uses24HourClock: false});
 
-  expect(formatter.formatTime('18:05')).toMatch(/^6:05\sPM$/);
+  expect(formatter.formatLocalTime('18:05')).toMatch(/^6:05\sPM$/);
 });
 
 it('writes the first hour of a 24-hour day as 00', () => {
-  expect(createFormatter({languageTag: 'en-US'}).formatTime('00:05')).toBe('00:05');
+  expect(createFormatter({languageTag: 'en-US'}).formatLocalTime('00:05')).toBe('00:05');
 });
 
 it.each([
@@ -20,7 +20,7 @@ it.each([
   ['2027-01-12', 'Tomorrow'],
   ['2027-01-31', 'Sun 31 Jan'],
 ])('formats %s as %s', (date, expected) => {
-  expect(createFormatter().formatRelativeDate(date)).toBe(expected);
+  expect(createFormatter().formatRelativeLocalDate(date)).toBe(expected);
 });
 
 it('adds the year to a date in another year', () => {
