@@ -111,6 +111,16 @@ test('asks for the two-factor code and then signs in', async ({app, page, server
   await expect(getButton(page, 'Start syncing')).toBeVisible();
 });
 
+test('asks for the two-factor code without an error', async ({app, page, server}) => {
+  await openServerPage(app);
+  await fillLogin(page, server.url, TWO_FACTOR_TEST_LOGIN);
+
+  await submitLogin(page);
+
+  await expect(page.getByText('6-digit code')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('syncs with an API token', async ({app, page, server}) => {
   await app.seedReminders([{title: 'Water plants'}]);
   await signInWithToken(app, server, TEST_API_TOKEN);

@@ -120,7 +120,7 @@ export const KEYBOARD_STATES: Record<string, OpenKeyboardState> = {
     await openServerPage(app);
     await fillLogin(app.page, server.url, TWO_FACTOR_TEST_LOGIN);
     await submitLogin(app.page);
-    return [getError(app.page, '6-digit code'), getButton(app.page, 'Connect')];
+    return [app.page.getByText('6-digit code'), getButton(app.page, 'Connect')];
   },
   async 'server-token-error'(app, server) {
     await openServerPage(app);

@@ -31,8 +31,10 @@ export function useSignInForm({connection, config, onSignedIn}: SignInFormOption
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<SignInRequest | null>(null);
 
   function showErrors(newErrors: SignInErrors): void {
-    if (newErrors.twoFactorCode) setIsTwoFactorCodeRequired(true);
-    setErrors(newErrors);
+    const isFirstCodeRequest = !!newErrors.twoFactorCode && !isTwoFactorCodeRequired;
+    if (isFirstCodeRequest) setIsTwoFactorCodeRequired(true);
+    // The first request only adds the field and focuses it.
+    setErrors(isFirstCodeRequest ? {} : newErrors);
     setFailedSubmission({...newErrors});
   }
 

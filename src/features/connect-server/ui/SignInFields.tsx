@@ -67,6 +67,7 @@ export function SignInFields({form}: {form: SignInForm}) {
           {form.isTwoFactorCodeRequired && (
             <TextField
               {...getFieldProps('twoFactorCode')}
+              hint={strings.server.errors.twoFactorCodeRequired}
               autoComplete="one-time-code"
               inputMode="numeric"
             />
