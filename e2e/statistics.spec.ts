@@ -41,6 +41,15 @@ test('the period drives the completion rate', async ({app, page}) => {
   await expect(rate).toHaveAccessibleName('Completion rate: 50%, 1 completed, 1 still overdue');
 });
 
+test('mostly late completions lead to the on-time setting', async ({app, page}) => {
+  const due = {dueDate: '2027-01-11', dueTime: '08:00'};
+  await openStatistics(app, [{...buildCompleted('2027-01-11T08:01'), ...due}]);
+
+  await page.getByRole('button', {name: 'Change what counts as on time'}).click();
+
+  await expect(page.getByRole('button', {name: /^Counts as on time/})).toBeInViewport();
+});
+
 test('the rate is a dash when its divisor is 0', async ({app, page}) => {
   await openStatistics(app, [buildCompleted('2026-12-01T12:00')]);
 

@@ -24,6 +24,12 @@ test('Statistics with one completion', async ({app}) => {
   await captureScreen(app, 'statistics-one');
 });
 
+test('Statistics with mostly late completions', async ({app, page}) => {
+  const timing = {dueDate: '2027-01-11', dueTime: '08:00', completedAt: '2027-01-11T08:01'};
+  await openStatistics(app, {reminders: [{title: 'Take vitamin D', ...timing}]});
+  await captureScreen(app, 'statistics-late', {scrollTo: page.getByText(/^Change what counts/)});
+});
+
 test('Statistics with nothing in the period', async ({app}) => {
   await openStatistics(app, {reminders: [{title: 'Stretch', completedAt: '2026-12-09T08:00'}]});
   await captureScreen(app, 'statistics-no-rate');

@@ -15,6 +15,7 @@ import {readStatistics} from '../api/statisticsQueries';
 import {STATISTICS_PERIODS, type StatisticsPeriod} from '../model/statistics';
 import {CompletionRate} from './CompletionRate';
 import {DailyBarChart} from './DailyBarChart';
+import {GraceSettingLink} from './GraceSettingLink';
 import {OnTimeSplit} from './OnTimeSplit';
 import {WeeklyTrendChart} from './WeeklyTrendChart';
 
@@ -70,6 +71,7 @@ export function StatisticsPage() {
       <CompletionRate counts={statistics.period} />
       <DailyBarChart days={statistics.days} />
       <OnTimeSplit counts={statistics.period} />
+      <GraceSettingLink counts={statistics.period} />
       <WeeklyTrendChart weeks={statistics.weeks} />
     </ScrollScreen>
   );

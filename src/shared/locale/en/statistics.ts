@@ -14,6 +14,7 @@ export const statistics = {
     title: 'On time or overdue',
     onTime: (count: number) => `${count} on time`,
     overdue: (count: number) => `${count} overdue`,
+    changeGrace: 'Change what counts as on time',
   },
   trend: {
     title: '8-week trend',
