@@ -41,3 +41,13 @@ test('alert check on an iPhone without permission', async ({app, page}) => {
   await getButton(page, 'Alert check').click();
   await captureScreen(app, 'alert-check-blocked');
 });
+
+test('alert check that fails to load', async ({app, page}) => {
+  await app.open();
+  await app.breakNotificationStatus();
+  await app.openTab('Settings');
+  await getButton(page, 'Alert check').click();
+  await app.returnToForeground();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'alert-check-error');
+});

@@ -1,4 +1,5 @@
 import {captureScreen, expect, test} from '../support';
+import {applyVariant} from '../support/captureScreen';
 import {getButton} from '../support/locators';
 
 const LONG_TITLE = 'Ask the landlord about the boiler service and the meter reading. '
@@ -51,6 +52,12 @@ test('long-press menu', async ({app, page}) => {
   await app.open({time: '2027-01-11T12:00', sampleData: true});
   await getButton(page, /^Water plants/).click({delay: 900});
   await captureScreen(app, 'active-menu');
+
+  // An open sheet keeps its height when the window and the font change together.
+  await app.pressBack();
+  await applyVariant(app, 'small-large-text');
+  await getButton(page, /^Renew passport/).click({delay: 900});
+  await captureScreen(app, 'active-menu', {variants: ['small-large-text']});
 });
 
 test('swipe and undo', async ({app, page}) => {
@@ -121,6 +128,14 @@ test('detail', async ({app, page}) => {
   await captureScreen(app, 'editor');
 });
 
+test('detail with several pages of completions', async ({app, page}) => {
+  const pastCompletions = Array.from({length: 20}, (_, index) => `2026-12-${10 + index}T08:00`);
+  const timing = {dueDate: '2027-01-12', repeatRule: {kind: 'daily'}} as const;
+  await app.open({reminders: [{title: 'Take vitamin D', ...timing, pastCompletions}]});
+  await getButton(page, /^Take vitamin D/).click();
+  await captureScreen(app, 'detail-completion-pages', {scrollTo: getButton(page, 'Older')});
+});
+
 test('detail of a completed reminder', async ({app, page}) => {
   await app.open({time: '2027-01-11T12:00', sampleData: true});
   await app.openTab('History');
@@ -170,16 +185,22 @@ test('detail that fails to load', async ({app, page}) => {
   await captureScreen(app, 'detail-error');
 });
 
-test('database of a newer version', async ({app, page}) => {
-  await app.open();
-  await page.evaluate(async () => {
-    const {services} = await window.preview.runtime.getSession();
-    await services.database.execute('PRAGMA user_version = 999');
+// At version 0, the first migration fails on the existing tables.
+for (const [name, version] of [
+  ['start-newer-data', 999],
+  ['start-error', 0],
+]) {
+  test(`database of version ${version}`, async ({app, page}) => {
+    await app.open();
+    await page.evaluate(async value => {
+      const {services} = await window.preview.runtime.getSession();
+      await services.database.execute(`PRAGMA user_version = ${value}`);
+    }, version);
+    await page.reload();
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await captureScreen(app, name);
   });
-  await page.reload();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(app, 'start-newer-data');
-});
+}
 
 test('screen that throws while rendering', async ({app, page}) => {
   await app.open();

@@ -54,11 +54,23 @@ test('sign-in form', async ({app, page, server}) => {
 
   await fillLogin(page, server.url, TWO_FACTOR_TEST_LOGIN);
   await getButton(page, 'Connect').click();
-  await captureError(app, 'server-two-factor');
+  const codeHint = page.getByText('6-digit code');
+  await captureScreen(app, 'server-two-factor', {scrollTo: codeHint});
+
+  await getField(page, 'Two-factor code').fill('000000');
+  await getButton(page, 'Connect').click();
+  await captureError(app, 'server-wrong-code');
 
   await app.setAirplaneMode(true);
   await getButton(page, 'Connect').click();
   await captureError(app, 'server-form-offline');
+});
+
+test('connection details that fail to load', async ({app, page}) => {
+  await app.breakKeyValueReads();
+  await openServerPage(app);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'server-load-error');
 });
 
 test('token without permissions', async ({app, page, server}) => {

@@ -129,6 +129,20 @@ export class AppDriver {
     });
   }
 
+  async breakKeyValueReads() {
+    await this.page.evaluate(() => {
+      window.preview.platform.keyValueStore.getItem = () =>
+        Promise.reject(new Error('getItem failed'));
+    });
+  }
+
+  async breakNotificationStatus() {
+    await this.page.evaluate(() => {
+      window.preview.platform.notificationScheduler.getSystemStatus = () =>
+        Promise.reject(new Error('getSystemStatus failed'));
+    });
+  }
+
   async fillDisk() {
     await this.page.evaluate(() => window.preview.platform.fileStore.setFreeBytes(0));
   }

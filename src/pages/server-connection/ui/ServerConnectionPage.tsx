@@ -17,7 +17,7 @@ export function ServerConnectionPage() {
     <ScreenContainer
       header={<ScreenHeader title={strings.server.title} onBack={() => navigation.goBack()} />}
     >
-      {isError && <ErrorState title={strings.sync.detailsFailed} onRetry={refetch} />}
+      {isError && <ErrorState {...strings.server.loadFailed} onRetry={refetch} />}
     </ScreenContainer>
   );
 }

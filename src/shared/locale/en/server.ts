@@ -13,6 +13,7 @@ export const server = {
   password: 'Password',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  loadFailed: {title: "Couldn't load your server settings", message: 'Nothing is lost. Try again.'},
   twoFactorCode: 'Two-factor code',
   token: 'API token',
   showToken: 'Show token',
