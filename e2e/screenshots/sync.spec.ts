@@ -148,6 +148,16 @@ test('refused change', async ({app, page, server}) => {
   await captureScreen(app, 'detail-not-synced');
 });
 
+test('sync details that fail to load', async ({app, page, server}) => {
+  createTasks(server);
+  await connectServer(app, server);
+  await app.pauseClock();
+  await app.failNextWrite({pattern: /AS projectTitle/});
+  await getButton(page, 'Fix the bike light').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(app, 'detail-sync-error');
+});
+
 test('conflict', async ({app, page, server}) => {
   await createTitleConflict(app, server);
   await captureScreen(app, 'detail-conflict', {scrollTo: getButton(page, 'Use this one')});
