@@ -90,6 +90,15 @@ it('touches only the changed triggers when one of 5,000 reminders moves', async 
   ]);
 });
 
+it('plans the other alerts beside a repeat that runs past the year 9999', async () => {
+  const timing = {date: '9999-12-30', time: '09:00', repeatRule: DAILY};
+  const repeat = buildReminder({title: 'Never', createdAt: 0, ...buildSchedule(timing, 'UTC')});
+
+  const device = await createSeededDevice([repeat, ...buildOneOffs(1)]);
+
+  expect(getScheduled(device).map(request => request.title)).toEqual(['Task 0', 'Never']);
+});
+
 async function measureChange(reminders: Reminder[], options = {}) {
   const device = await createSeededDevice(reminders, options);
   device.platform.sqlDriver.resetCounters();

@@ -18,6 +18,9 @@ import {
 /** `first`: the due alert of each occurrence, and the snoozed alert. */
 export type AlertSeries = 'first' | 'early' | 'followUp';
 
+/** A repeat ends here, because a `LocalDate` cannot express a date after the year 9999. */
+const REPEAT_END_DATE = '9998-01-01';
+
 interface Occurrence {
   key: string;
   /** The time of its due alert. */
@@ -42,7 +45,7 @@ function* iterateOccurrences(reminder: AlertSource, context: AlertContext): Gene
 
   const time = reminder.dueLocalTime ?? context.defaultAlertTime;
   let date = isRecent ? reminder.dueLocalDate : addDays(yesterday, -1);
-  for (;;) {
+  while (date < REPEAT_END_DATE) {
     date = getNextRuleDate(reminder.repeatRule, reminder.dueLocalDate, date);
     yield {key: date, alertAt: context.convertWallClock({date, time})};
   }
