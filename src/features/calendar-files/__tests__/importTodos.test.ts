@@ -38,6 +38,13 @@ describe('due dates', () => {
     expect(issueKinds).toEqual(['unreadableDate']);
   });
 
+  it('reports 31 December 9999 and leaves the reminder undated', async () => {
+    const {reminder, issueKinds} = await importTodo('DUE;VALUE=DATE:99991231');
+
+    expect(reminder).toMatchObject({dueAt: null, notes: 'DUE;VALUE=DATE:99991231'});
+    expect(issueKinds).toEqual(['unreadableDate']);
+  });
+
   it('takes the start as the due date when there is no other', async () => {
     const {reminder, issueKinds} = await importTodo('DTSTART:20270120T080000');
 

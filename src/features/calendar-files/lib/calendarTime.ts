@@ -31,11 +31,11 @@ export interface CalendarZones {
 }
 
 // ical.js gives "2027-01-11T::" for a date that lacks VALUE=DATE.
-const TIME_PATTERN = /^((?:19|[2-9]\d)\d\d-\d\d-\d\d)(?:T::|T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
+const TIME_PATTERN = /^((?:19|[2-8]\d)\d\d-\d\d-\d\d)(?:T::|T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
 const dateSchema = z.iso.date();
 const timeSchema = z.iso.time().nullable();
 
-/** Returns null for an invalid value, and for a year before 1900. */
+/** Returns null for an invalid value, and for a year before 1900 or after 8999. */
 function parseTime(text: string, zoneId: string | undefined): CalendarTime | null {
   const [, date = '', time = null, seconds = '0', utcSuffix] = TIME_PATTERN.exec(text) ?? [];
   if (!dateSchema.safeParse(date).success || !timeSchema.safeParse(time).success) return null;

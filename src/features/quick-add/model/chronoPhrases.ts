@@ -15,7 +15,7 @@ const MONTH_FIRST_PARSER = new Chrono({parsers: casual.parsers, refiners: []});
 const DAY_FIRST_PARSER = new Chrono({parsers: GB.parsers, refiners: []});
 
 const NOON_MS = 12 * HOUR_MS;
-const MAX_OFFSET_YEAR = 2999;
+const MAX_YEAR = 2999;
 /** chrono-node also reads "for 20 min" and "3 days" as offsets, which in a title are durations. */
 const FUTURE_OFFSET =
   /^(?:in (?!a second)|within|next (?:month|year)$|(?:the )?day after)|(?:from now|later)$/i;
@@ -44,7 +44,7 @@ function readComponents({start}: ParsedResult) {
 
 function parseOffset(result: ParsedResult, context: ParseContext): PhraseMeaning | null {
   const {hour, minute, ...dateParts} = readComponents(result);
-  if (!FUTURE_OFFSET.test(result.text) || !(dateParts.year <= MAX_OFFSET_YEAR)) return null;
+  if (!FUTURE_OFFSET.test(result.text) || !(dateParts.year <= MAX_YEAR)) return null;
   if (!result.start.isCertain('hour')) {
     return {date: {type: 'date', date: buildLocalDate(dateParts)}};
   }
@@ -54,6 +54,7 @@ function parseOffset(result: ParsedResult, context: ParseContext): PhraseMeaning
 
 function parseCalendarDate(result: ParsedResult, {today}: ParseContext): ChronoMeaning | null {
   const {year, month, day} = readComponents(result);
+  if (year > MAX_YEAR) return null;
   const date = buildLocalDate({year: result.start.isCertain('year') ? year : 2000, month, day});
   if (getDateParts(date).day !== day || getDateParts(date).month !== month) return null;
   if (result.start.isCertain('year')) return date >= today ? {date: {type: 'date', date}} : null;

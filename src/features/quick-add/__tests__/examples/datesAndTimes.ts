@@ -85,6 +85,7 @@ export const DATES_AND_TIMES = parseTable(`
   Taxi tonight at 1 => Taxi | 2027-01-12 01:00
   Taxi friday night at 1 => Taxi | 2027-01-16 01:00
   Tax 25/12 => Tax | 2027-12-25
+  Someday 31 dec 9999 => Someday 31 dec 9999
   MOT 3 jan => MOT | 2028-01-03
   MOT 11 jan => MOT | 2027-01-11
   Party 29 feb => Party | 2028-02-29
