@@ -124,6 +124,12 @@ it('keeps the markup of a moved line', () => {
   );
 });
 
+it('keeps an image when a nested item is moved above its parent', () => {
+  const html = `<img src="a.png"><ul><li><p>a</p><ul>${buildItems('b')}</ul></li></ul>`;
+
+  expect(editNotes(html, '- a\n  - b', '  - b\n- a')).toContain('<img src="a.png">');
+});
+
 it('writes paragraphs when all the text of a table is replaced', () => {
   expect(convertNotesToHtml('new', buildTable(['a', 'b']))).toBe('<p>new</p>');
 });

@@ -63,7 +63,9 @@ function createGroup({text, source}: NotesLine, neighbors: Neighbors): LineGroup
   const {block, item} = source;
   const isMovedIntoTable =
     !findInnermost(block.containers, /^table$/) && findEnclosingCell(neighbors) !== null;
-  if (isMovedIntoTable) return createAddedGroup(text, neighbors);
+  // Only the first line of an item reads with its marker.
+  const isMovedBelowOwnContent = item !== undefined && neighbors.previous.includes(item);
+  if (isMovedIntoTable || isMovedBelowOwnContent) return createAddedGroup(text, neighbors);
 
   if (item) {
     item.marker = parseListMarker(text) ?? undefined;
