@@ -87,6 +87,38 @@ describe.each(RESTORE_CASES)('%s on a new phone, %s it connects', (mode, order) 
     expect(await listTitles(target)).toEqual([...SAMPLE_TITLES, 'Paint', 'Sweep'].sort());
   });
 
+  it('links a reminder to its own task, not to an edited one with its notes', async () => {
+    const setup = await createSetup({isConnected: false});
+    const timing = {date: '2027-02-01', time: '12:00', repeatRule: null};
+    const draft = {title: 'Vitamin D', notes: 'With lunch', timing, alertRepeatMinutes: 5};
+    await createReminder(setup.source, draft);
+    const archive = await saveBackup(setup.source);
+    const fields = {description: '<p>With lunch</p>', due_date: '2027-02-01T12:00:00Z'};
+    const {id} = setup.server.web.createTask({title: 'Iron', ...fields});
+    await setup.source.platform.clock.advanceBy(60_000);
+    setup.server.web.updateTask(id, {title: 'Iron tablet'});
+    await setup.source.platform.clock.advanceBy(60_000);
+    await connectTestDevice(setup.source, setup.server);
+
+    const target = await restoreAndConnect(setup, archive, mode, order);
+
+    const reminders = (await listReminders(target)).filter(row => row.alertRepeatMinutes === 5);
+    expect(reminders.map(({title}) => title)).toEqual(['Vitamin D']);
+  });
+
+  it('keeps an undated reminder apart from an edited, undated task with its notes', async () => {
+    const setup = await createSetup({isConnected: false});
+    await createReminder(setup.source, {title: 'Sweep', notes: 'Balcony'});
+    const archive = await saveBackup(setup.source);
+    const {id} = setup.server.web.createTask({title: 'Paint', description: '<p>Balcony</p>'});
+    await setup.source.platform.clock.advanceBy(60_000);
+    setup.server.web.updateTask(id, {done: true});
+
+    const target = await restoreAndConnect(setup, archive, mode, order);
+
+    expect(await listTitles(target)).toEqual([...SAMPLE_TITLES, 'Paint', 'Sweep'].sort());
+  });
+
   it('keeps a repeat apart from an older task that repeats at another time', async () => {
     const setup = await createSetup({isConnected: false});
     const fields = {due_date: '2027-01-12T20:00:00Z', repeat_after: 86_400};

@@ -18,9 +18,11 @@ const getKeyWithoutNotes: GetKey = reminder =>
 
 const getKeyWithoutSchedule: GetKey = ({title, notes}) => JSON.stringify([title, notes]);
 
-/** A schedule alone is shared by unrelated reminders. */
+/** Unrelated reminders share a schedule alone, or notes alone. */
 const getKeyWithoutTitle: GetKey = reminder =>
-  reminder.notes === '' ? null : JSON.stringify([reminder.notes, getScheduleKey(reminder)]);
+  reminder.notes === '' || reminder.dueAt === null
+    ? null
+    : JSON.stringify([reminder.notes, getScheduleKey(reminder)]);
 
 const isOnlyPhoneLinked: CanMatch = (fileReminder, phoneReminder) =>
   fileReminder.remoteId === null && phoneReminder.remoteId !== null;

@@ -86,34 +86,43 @@ async function listRestoredCreates(
   return candidates;
 }
 
-/** A restored reminder's task can have another title. A schedule alone identifies nothing. */
+/** A restored reminder's task can have another title. That needs both notes and a due date. */
 function isRenamedCopy({values, isExact}: Candidate, remote: SyncedValues): boolean {
   return (
     !isExact &&
     values.notes !== '' &&
+    values.schedule.dueAt !== null &&
     values.notes === remote.notes &&
     getScheduleKey(values.schedule) === getScheduleKey(remote.schedule)
   );
 }
 
-/** Prefers a candidate with the task's title, and of those, one whose notes and schedule match. */
-function findCandidate(candidates: Candidate[], task: RemoteTask, timeZone: string) {
-  const earlierCandidates = candidates.filter(
+/** Returns the candidates that were sent or made before the task was created. */
+function listEarlierCandidates(candidates: Candidate[], task: RemoteTask): Candidate[] {
+  return candidates.filter(
     ({sentAt, highestTaskId}) =>
       task.createdAt >= sentAt - CLOCK_TOLERANCE_MS && task.id > highestTaskId,
   );
-  if (earlierCandidates.length === 0) return undefined;
-  const matches = earlierCandidates.filter(({values}) => values.title === task.title);
+}
+
+/** Prefers a candidate whose notes and schedule match too. */
+function findByTitle(candidates: Candidate[], task: RemoteTask, timeZone: string) {
+  const matches = candidates.filter(({values}) => values.title === task.title);
+  if (matches.length === 0) return undefined;
   const remote = decodeUnseenTask(task, timeZone);
-  const isEdited = isEditedTask(task);
   return (
     matches.find(
       ({values}) => isSameValue('notes', values, remote) && isSameValue('schedule', values, remote),
     ) ??
     // A task that was never edited and differs from the request was made by someone else.
-    matches.find(({isExact}) => isEdited || !isExact) ??
-    earlierCandidates.find(candidate => isEdited && isRenamedCopy(candidate, remote))
+    matches.find(({isExact}) => isEditedTask(task) || !isExact)
   );
+}
+
+function findRenamed(candidates: Candidate[], task: RemoteTask, timeZone: string) {
+  if (candidates.length === 0 || !isEditedTask(task)) return undefined;
+  const remote = decodeUnseenTask(task, timeZone);
+  return candidates.find(candidate => isRenamedCopy(candidate, remote));
 }
 
 /** Stores the task's identity, and merges the task with the values that were sent as the base. */
@@ -145,15 +154,16 @@ export async function adoptTasks(
     ...(await listUnknownCreates(transaction)),
     ...(await listRestoredCreates(context, transaction, tasks)),
   ];
-  const foreignTasks: RemoteTask[] = [];
-  for (const task of tasks) {
-    const reminderId = findCandidate(candidates, task, timeZone)?.reminderId;
-    if (reminderId === undefined) {
-      foreignTasks.push(task);
-      continue;
+  const foreignTasks = new Set(tasks);
+  // Titles match first, or a similar task could take a reminder whose own task follows it.
+  for (const findCandidate of [findByTitle, findRenamed]) {
+    for (const task of foreignTasks) {
+      const match = findCandidate(listEarlierCandidates(candidates, task), task, timeZone);
+      if (match === undefined) continue;
+      candidates = candidates.filter(({reminderId}) => reminderId !== match.reminderId);
+      foreignTasks.delete(task);
+      await linkCreatedTask(context, transaction, match.reminderId, task);
     }
-    candidates = candidates.filter(candidate => candidate.reminderId !== reminderId);
-    await linkCreatedTask(context, transaction, reminderId, task);
   }
-  return foreignTasks;
+  return [...foreignTasks];
 }
