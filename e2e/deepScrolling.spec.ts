@@ -33,8 +33,9 @@ const getRow = (page: Page, number: number) =>
 
 /** Scrolls by `distance` pixels, and returns the rows in the viewport from the top down. */
 function readVisibleRows(page: Page, distance = 0) {
-  return getRows(page).evaluateAll(async ([firstRow], scrollDistance) => {
-    let list: Element = firstRow;
+  return page.evaluate(async scrollDistance => {
+    // A row that a locator has resolved can be unmounted before this runs.
+    let list = document.querySelector('[role=button][aria-label^=Item]');
     while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
     if (!list) return [];
     list.scrollTop += scrollDistance;
@@ -59,6 +60,21 @@ async function scrollToRow(page: Page, number: number) {
     steps.push(await readVisibleRows(page, distance));
   }
   return steps;
+}
+
+/** Scrolls down too fast for the list to measure each row, until the last row is visible. */
+async function flingToEnd(page: Page) {
+  await getRows(page).evaluateAll(
+    async ([firstRow], lastTitle) => {
+      let list: Element = firstRow;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      while (!list.textContent.includes(lastTitle)) {
+        list.scrollTop += 3000;
+        await new Promise(requestAnimationFrame);
+      }
+    },
+    buildTitle(ROW_COUNT - 1),
+  );
 }
 
 /** Returns the most pixels by which a row strayed from its step. The last step can be short. */
@@ -190,6 +206,15 @@ for (const [tab, buildSeed] of [
       await app.openTab(tab);
 
       await expect(getRow(page, 0)).toBeInViewport();
+    });
+
+    test('returns to the top past rows that a fling skipped', async ({app, page}) => {
+      await flingToEnd(page);
+      await app.seedReminders(buildRange(-300, 0).map(buildSeed));
+
+      await app.openTab(tab);
+
+      await expect(page.getByRole('button', {name: /^Item -300\b/})).toBeInViewport();
     });
 
     test('starts a search at its first match', async ({page}) => {

@@ -36,7 +36,13 @@ export function WindowedList<Row, Section>({
     () => [...Array<null>(startIndex).fill(null), ...items],
     [startIndex, items],
   );
-  useScrollToTop(listRef);
+  // An animation across placeholders is blank, and an offset correction would stop it early.
+  const isAnimated = startIndex === 0;
+  const scrollerRef = useMemo(
+    () => ({current: {scrollToTop: () => listRef.current?.scrollToTop({animated: isAnimated})}}),
+    [listRef, isAnimated],
+  );
+  useScrollToTop(scrollerRef);
   useEffect(
     () => listRef.current?.scrollToOffset({offset: 0, animated: false}),
     [listRef, listKey],
