@@ -130,6 +130,25 @@ it('keeps an image when a nested item is moved above its parent', () => {
   expect(editNotes(html, '- a\n  - b', '  - b\n- a')).toContain('<img src="a.png">');
 });
 
+it('keeps an image that is moved between two table cells', () => {
+  const html = `<img src="a.png">${buildTable(['a', 'b'])}`;
+
+  expect(editNotes(html, '[Image]\na', 'a\n[Image]')).toContain('<img src="a.png">');
+});
+
+it('keeps a table when a divider is moved between two of its cells', () => {
+  expect(editNotes(`<hr>${buildTable(['a', 'b'])}`, '---\na', 'a\n---')).toContain('<table>');
+});
+
+it('keeps two images that are moved together', () => {
+  const images = '<img src="a.png"><img src="b.png">';
+  const paragraphs = buildParagraphs('a', 'b', 'c');
+
+  expect(convertNotesToHtml('a\nb\nc\n[Image]\n[Image]', images + paragraphs)).toBe(
+    paragraphs + images,
+  );
+});
+
 it('writes paragraphs when all the text of a table is replaced', () => {
   expect(convertNotesToHtml('new', buildTable(['a', 'b']))).toBe('<p>new</p>');
 });

@@ -1,4 +1,5 @@
 import {diffArrays} from 'diff/lib/diff/array.js';
+import {groupBy} from '../../../../shared/lib';
 import {findInnermost, type Container} from './htmlBlock';
 import {parseListMarker, removeListMarker} from './listMarker';
 import type {SourceBlock} from './splitIntoBlocks';
@@ -68,15 +69,12 @@ function matchUnchangedLines(lines: NotesLine[], sourceLines: SourceLine[]): Hun
 
 /** A table cell stays in its position, so its text does not take it along. */
 function matchMovedLines(hunks: readonly Hunk[]): void {
-  const movableLines = new Map(
-    hunks
-      .flatMap(hunk => hunk.removedLines)
-      .filter(line => line.text !== '' && !findInnermost(line.block.containers, /^table$/))
-      .map(line => [getLineKey(line), line]),
-  );
+  const movableLines = hunks
+    .flatMap(hunk => hunk.removedLines)
+    .filter(line => line.text !== '' && !findInnermost(line.block.containers, /^table$/));
+  const linesByKey = groupBy(movableLines, getLineKey);
   for (const line of hunks.flatMap(hunk => hunk.addedLines)) {
-    line.source = movableLines.get(getLineKey(line));
-    movableLines.delete(getLineKey(line));
+    line.source = linesByKey.get(getLineKey(line))?.shift();
   }
 }
 

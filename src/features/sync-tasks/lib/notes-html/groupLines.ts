@@ -12,6 +12,8 @@ export interface LineGroup {
   block: SourceBlock | undefined;
   /** Without the marker that an `li` in `containers` supplies. */
   lines: string[];
+  /** The inline markup of an unedited line that has left its block. */
+  inlineHtml?: string;
 }
 
 /** The containers of the lines before and after a line. */
@@ -65,7 +67,13 @@ function createGroup({text, source}: NotesLine, neighbors: Neighbors): LineGroup
     !findInnermost(block.containers, /^table$/) && findEnclosingCell(neighbors) !== null;
   // Only the first line of an item reads with its marker.
   const isMovedBelowOwnContent = item !== undefined && neighbors.previous.includes(item);
-  if (isMovedIntoTable || isMovedBelowOwnContent) return createAddedGroup(text, neighbors);
+  if (isMovedIntoTable || isMovedBelowOwnContent) {
+    const group = createAddedGroup(text, neighbors);
+    const isUnedited = !item && text.trim() !== '' && text === block.lines.join('\n');
+    // A paragraph cannot hold an `hr`.
+    const keepsMarkup = isUnedited && !block.html.startsWith('<hr');
+    return keepsMarkup ? {...group, inlineHtml: block.html} : group;
+  }
 
   if (item) {
     item.marker = parseListMarker(text) ?? undefined;

@@ -23,8 +23,8 @@ function buildInlineHtml(text: string, containers: readonly Container[]): string
   return `${escapeHtml(trimmedText)}<span style="${PRESERVED_SPACE_STYLE}">${space}</span>`;
 }
 
-/** Writes the text of an edited or added group. Its inline markup is not kept. */
-function buildTextBlocks({containers, lines}: LineGroup): HtmlBlock[] {
+/** Writes the text of an edited, added or moved group. An edit loses its inline markup. */
+function buildTextBlocks({containers, lines, inlineHtml}: LineGroup): HtmlBlock[] {
   const text = lines.join('\n');
   const element = containers.at(-1);
   if (findInnermost(containers, /^pre$/) && text.trim() !== '') {
@@ -43,7 +43,7 @@ function buildTextBlocks({containers, lines}: LineGroup): HtmlBlock[] {
     // Only a paragraph can be a blank line.
     const lineElement = textElement && line.trim() !== '' ? {...textElement} : null;
     const lineContainers = [...parents, lineElement ?? {tagName: 'p', attributes: {}}];
-    return {containers: lineContainers, html: buildInlineHtml(line, lineContainers)};
+    return {containers: lineContainers, html: inlineHtml ?? buildInlineHtml(line, lineContainers)};
   });
 }
 
