@@ -47,8 +47,10 @@ test('scrolls an inline error into view on a small phone', async ({app, page, se
   await page.setViewportSize({width: 320, height: 568});
   await openServerPage(app);
   await fillLogin(page, server.url, TWO_FACTOR_TEST_LOGIN);
-
   await submitLogin(page);
+  await getField(page, 'Two-factor code').fill('000000');
+
+  await getButton(page, 'Connect').click();
 
   await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
 });
